@@ -1,0 +1,78 @@
+import {object, type InferType} from 'yup';
+import {defineBoolean, defineId, defineText} from './fields';
+import {LIMITS} from './limits';
+
+export interface NotifyPrefs {
+  posted: boolean;
+  moved: boolean;
+  scored: boolean;
+  announcements: boolean;
+  /** Whether notifications that no device acknowledged are emailed. */
+  email: boolean;
+}
+
+export interface User {
+  id: string;
+  /** Null until the first sign-in is completed. */
+  schoolId: string | null;
+  schoolName: string | null;
+  schoolTimeZone: string | null;
+  /** Empty until the first sign-in is completed. */
+  displayName: string;
+  email: string;
+  photoUrl: string | null;
+  isAdmin: boolean;
+  pushToken: string | null;
+  notifyPrefs: NotifyPrefs;
+  /** The teams that the user is on now. */
+  teamIds: string[];
+  createdAt: string;
+}
+
+export interface School {
+  id: string;
+  name: string;
+}
+
+export type SignInMethod = {method: 'code'} | {method: 'sso'; url: string};
+
+export interface SignInResult {
+  token: string;
+  user: User;
+}
+
+export const emailSchema = defineText('Email', 254)
+  .lowercase()
+  .transform((value: unknown) =>
+    typeof value === 'string' ? value.replace(/\+[^@]*@/, '@') : value,
+  )
+  .email('Enter an email such as you@school.edu.')
+  .required('Enter your school email.');
+
+export const startSignInSchema = object({email: emailSchema});
+
+export const createSessionSchema = object({
+  email: emailSchema,
+  code: defineText('Code', 64)
+    .transform((value: unknown) =>
+      typeof value === 'string' ? value.replace(/[\s-]/g, '') : value,
+    )
+    .required(`Enter the ${LIMITS.signInCodeLength}-digit code from the email.`),
+});
+export type CreateSessionRequest = InferType<typeof createSessionSchema>;
+
+export const updateUserSchema = object({
+  schoolId: defineId('School'),
+  displayName: defineText('Name', 40).min(1, 'Enter your name.'),
+  pushToken: defineText('Push token', 200).nullable(),
+  notifyPrefs: object({
+    posted: defineBoolean('posted'),
+    moved: defineBoolean('moved'),
+    scored: defineBoolean('scored'),
+    announcements: defineBoolean('announcements'),
+    email: defineBoolean('email'),
+  })
+    .optional()
+    .default(undefined),
+});
+export type UpdateUserRequest = InferType<typeof updateUserSchema>;

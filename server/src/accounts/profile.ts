@@ -1,0 +1,61 @@
+import type {UpdateUserRequest, User} from '@pinnie/contract/accounts';
+import {sql} from 'kysely';
+import type {Database} from '../db/database';
+import {NotFoundError, RuleError, UnauthorizedError} from '../http/errors';
+import {listEligibleSchools} from './eligibleSchools';
+
+export function getUser(db: Database, userId: string): Promise<User> {
+  return db
+    .selectFrom('users')
+    .leftJoin('schools', 'schools.id', 'users.schoolId')
+    .selectAll('users')
+    .select([
+      'schools.name as schoolName',
+      'schools.timeZone as schoolTimeZone',
+      sql<
+        string[]
+      >`array(select team_id from team_members where user_id = users.id and left_at is null)`.as(
+        'teamIds',
+      ),
+    ])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow(() => new UnauthorizedError());
+}
+
+async function assertCanPickSchool(
+  db: Database,
+  user: Pick<User, 'email' | 'schoolId'>,
+  schoolId: string,
+) {
+  if (user.schoolId) {
+    throw new RuleError("Your school can't be changed once it's picked.");
+  }
+  const schools = await listEligibleSchools(db, user.email);
+  if (!schools.some(school => school.id === schoolId)) {
+    throw new NotFoundError('school');
+  }
+}
+
+export function updateUser(
+  db: Database,
+  userId: string,
+  {notifyPrefs = {}, ...changes}: UpdateUserRequest,
+): Promise<User> {
+  return db.transaction().execute(async trx => {
+    const user = await trx
+      .selectFrom('users')
+      .select(['email', 'schoolId'])
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => new UnauthorizedError());
+    if (changes.schoolId && changes.schoolId !== user.schoolId) {
+      await assertCanPickSchool(trx, user, changes.schoolId);
+    }
+    await trx
+      .updateTable('users')
+      .set({...changes, notifyPrefs: sql`notify_prefs || ${JSON.stringify(notifyPrefs)}::jsonb`})
+      .where('id', '=', userId)
+      .execute();
+    return getUser(trx, userId);
+  });
+}

@@ -1,0 +1,48 @@
+export default /* sql */ `
+  create table schools (
+    id uuid primary key default gen_random_uuid(),
+    name text not null,
+    time_zone text not null,
+    created_at timestamptz not null default now()
+  );
+  create unique index schools_name_key on schools (lower(name));
+
+  create table school_domains (
+    domain text not null check (domain = lower(domain)),
+    school_id uuid not null references schools on delete cascade,
+    primary key (domain, school_id)
+  );
+
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    school_id uuid references schools,
+    email text not null unique check (email = lower(email)),
+    display_name text not null default '',
+    photo_url text,
+    is_admin boolean not null default false,
+    push_token text,
+    notify_prefs jsonb not null default
+      '{"posted": true, "moved": true, "scored": true, "announcements": true, "email": true}',
+    created_at timestamptz not null default now(),
+    check (not is_admin or school_id is not null)
+  );
+  create index on users (school_id) where is_admin;
+
+  create table sessions (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users on delete cascade,
+    token_hash text not null unique,
+    last_used_at timestamptz not null default now()
+  );
+  create index on sessions (user_id);
+
+  create table sign_in_codes (
+    id uuid primary key default gen_random_uuid(),
+    email text not null,
+    code_hash text not null,
+    attempt_count integer not null default 0,
+    is_active boolean not null default true,
+    created_at timestamptz not null default now()
+  );
+  create index on sign_in_codes (email, created_at);
+`;

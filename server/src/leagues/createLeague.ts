@@ -1,0 +1,49 @@
+import type {CreateLeagueRequest, League} from '@pinnie/contract/leagues';
+import type {Database} from '../db/database';
+import {BadRequestError, RuleError} from '../http/errors';
+import type {Viewer} from '../http/viewer';
+import {publishLeagueChange} from './leagueStatus';
+import {getLeague} from './queries';
+
+/** Names the academic term that contains `day` (YYYY-MM-DD): "Spring 2027". */
+function getDefaultSeason(day: string): string {
+  const [year, month] = [day.slice(0, 4), Number(day.slice(5, 7))];
+  if (month >= 8) {
+    return `Fall ${year}`;
+  }
+  return month >= 5 ? `Summer ${year}` : `Spring ${year}`;
+}
+
+export async function createLeague(
+  db: Database,
+  viewer: Viewer,
+  {sport, ...fields}: CreateLeagueRequest,
+): Promise<League> {
+  if (fields.regCloses < fields.regOpens) {
+    throw new BadRequestError("Registration can't close before it opens.");
+  }
+  if (fields.rosterMax < fields.rosterMin) {
+    throw new BadRequestError("The roster maximum can't be below the minimum.");
+  }
+  return db.transaction().execute(async trx => {
+    const {id: sportId} = await trx
+      .selectFrom('sports')
+      .select('id')
+      .where('schoolId', '=', viewer.schoolId)
+      .where(eb => eb.fn('lower', ['name']), '=', sport.toLowerCase())
+      .executeTakeFirstOrThrow(() => new RuleError(`Add ${sport} to your school's sports first.`));
+    const league = await trx
+      .insertInto('leagues')
+      .values({
+        ...fields,
+        season: fields.season ?? getDefaultSeason(fields.regCloses),
+        schoolId: viewer.schoolId,
+        sportId,
+      })
+      .returning(['id', 'schoolId'])
+      .executeTakeFirstOrThrow();
+    await trx.insertInto('channels').values({leagueId: league.id}).execute();
+    await publishLeagueChange(trx, league);
+    return getLeague(trx, viewer, league.id);
+  });
+}

@@ -1,0 +1,61 @@
+import type {League} from '@pinnie/contract/leagues';
+import {sql} from 'kysely';
+import {jsonArrayFrom} from 'kysely/helpers/postgres';
+import type {Database} from '../db/database';
+import {ROW_COUNT} from '../db/expressions';
+import {NotFoundError} from '../http/errors';
+import {isLeagueVisible, type Scope} from '../schools/scope';
+import {getRegistrationWindow} from './registrationWindow';
+
+function selectLeagues(db: Database, scope: Scope) {
+  return db
+    .selectFrom('leagues')
+    .innerJoin('sports', 'sports.id', 'leagues.sportId')
+    .innerJoin('schools', 'schools.id', 'leagues.schoolId')
+    .selectAll('leagues')
+    .select(eb => [
+      'sports.name as sport',
+      'sports.icon as sportIcon',
+      'statKeys',
+      sql<string>`(now() at time zone schools.time_zone)::date`.as('today'),
+      eb
+        .selectFrom('registrations')
+        .select(ROW_COUNT.as('count'))
+        .whereRef('leagueId', '=', 'leagues.id')
+        .where('registrations.status', '=', 'approved')
+        .$asScalar()
+        .$notNull()
+        .as('teamCount'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('divisions')
+          .select(['id', 'name'])
+          .whereRef('leagueId', '=', 'leagues.id')
+          .orderBy('name'),
+      ).as('divisions'),
+    ])
+    .where(isLeagueVisible(scope));
+}
+
+function presentLeague({
+  today,
+  ...league
+}: Omit<League, 'registrationWindow'> & {today: string}): League {
+  return {...league, registrationWindow: getRegistrationWindow(league, today)};
+}
+
+/** Ordered by the end of registration, latest first. */
+export async function listLeagues(db: Database, scope: Scope): Promise<League[]> {
+  const rows = await selectLeagues(db, scope)
+    .orderBy('regCloses', 'desc')
+    .orderBy('leagues.name')
+    .execute();
+  return rows.map(presentLeague);
+}
+
+export async function getLeague(db: Database, scope: Scope, leagueId: string): Promise<League> {
+  const row = await selectLeagues(db, scope)
+    .where('leagues.id', '=', leagueId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('league'));
+  return presentLeague(row);
+}

@@ -1,0 +1,43 @@
+import {sql} from 'kysely';
+import {registerAccessControl} from './accounts/accessControl';
+import {registerAccountRoutes} from './accounts/routes';
+import {registerBracketRoutes} from './brackets/routes';
+import type {RouteContext} from './context';
+import {registerGameRoutes} from './games/routes';
+import type {Api} from './http/api';
+import {NotFoundError} from './http/errors';
+import {registerLeagueRoutes} from './leagues/routes';
+import {registerNotificationRoutes} from './notifications/routes';
+import {registerSocketRoutes} from './realtime/routes';
+import {registerRegistrationRoutes} from './registrations/routes';
+import {registerResultRoutes} from './results/routes';
+import {registerSchedulingRoutes} from './scheduling/routes';
+import {registerStandingsRoutes} from './standings/routes';
+import {registerTeamRoutes} from './teams/routes';
+
+export function registerApi(api: Api, context: RouteContext): void {
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'private, no-cache');
+  });
+  api.setNotFoundHandler(() => {
+    throw new NotFoundError('page');
+  });
+  registerAccessControl(api, context);
+
+  api.get('/health', {config: {access: 'public'}}, async () => {
+    await sql`select 1`.execute(context.db);
+    return {status: 'ok'};
+  });
+
+  registerAccountRoutes(api, context);
+  registerBracketRoutes(api, context);
+  registerGameRoutes(api, context);
+  registerLeagueRoutes(api, context);
+  registerNotificationRoutes(api, context);
+  registerRegistrationRoutes(api, context);
+  registerResultRoutes(api, context);
+  registerSchedulingRoutes(api, context);
+  registerSocketRoutes(api, context);
+  registerStandingsRoutes(api, context);
+  registerTeamRoutes(api, context);
+}
