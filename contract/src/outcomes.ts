@@ -29,6 +29,10 @@ export function listTeamIds(game: Pick<Matchup, 'homeTeamId' | 'awayTeamId'>): s
   return [game.homeTeamId, game.awayTeamId].filter(teamId => teamId !== null);
 }
 
+export function canTakeResult(game: Matchup & Outcome): boolean {
+  return game.status !== 'cancelled' && listTeamIds(game).length === 2;
+}
+
 export function getTeamName(game: Matchup, teamId: string): string {
   return teamId === game.homeTeamId ? game.homeName : game.awayName;
 }

@@ -1,8 +1,11 @@
 import {sql} from 'kysely';
 import {registerAccessControl} from './accounts/accessControl';
 import {registerAccountRoutes} from './accounts/routes';
+import {registerAnnouncementRoutes} from './announcements/routes';
 import {registerBracketRoutes} from './brackets/routes';
+import {registerChatRoutes} from './chat/routes';
 import type {RouteContext} from './context';
+import {registerFreeAgentRoutes} from './free-agents/routes';
 import {registerGameRoutes} from './games/routes';
 import type {Api} from './http/api';
 import {NotFoundError} from './http/errors';
@@ -13,6 +16,7 @@ import {registerRegistrationRoutes} from './registrations/routes';
 import {registerResultRoutes} from './results/routes';
 import {registerSchedulingRoutes} from './scheduling/routes';
 import {registerStandingsRoutes} from './standings/routes';
+import {registerStatsRoutes} from './stats/routes';
 import {registerTeamRoutes} from './teams/routes';
 
 export function registerApi(api: Api, context: RouteContext): void {
@@ -30,7 +34,10 @@ export function registerApi(api: Api, context: RouteContext): void {
   });
 
   registerAccountRoutes(api, context);
+  registerAnnouncementRoutes(api, context);
   registerBracketRoutes(api, context);
+  registerChatRoutes(api, context);
+  registerFreeAgentRoutes(api, context);
   registerGameRoutes(api, context);
   registerLeagueRoutes(api, context);
   registerNotificationRoutes(api, context);
@@ -39,5 +46,6 @@ export function registerApi(api: Api, context: RouteContext): void {
   registerSchedulingRoutes(api, context);
   registerSocketRoutes(api, context);
   registerStandingsRoutes(api, context);
+  registerStatsRoutes(api, context);
   registerTeamRoutes(api, context);
 }

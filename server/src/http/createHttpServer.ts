@@ -5,7 +5,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import {LIMITS} from '@pinnie/contract/limits';
-import {fastify, type FastifyRequest} from 'fastify';
+import {fastify, LogController, type FastifyRequest} from 'fastify';
 import type {ServerSettings} from '../settings';
 import type {Api} from './api';
 import {handleError} from './errorHandler';
@@ -24,7 +24,7 @@ export async function createHttpServer(settings: ServerSettings): Promise<Api> {
   const server = fastify({
     bodyLimit: LIMITS.requestBytes,
     trustProxy: settings.trustProxy,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     // @fastify/websocket logs the full URL of a misdirected upgrade as `path`.
     logger: {level: settings.logLevel, serializers: {req: serializeRequest}, redact: ['path']},
     frameworkErrors: (_error, request, reply) => {

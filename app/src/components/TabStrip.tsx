@@ -1,0 +1,57 @@
+import {ScrollView, View} from 'react-native';
+import {MIN_TARGET_SIZE, READABLE_WIDTH} from '../styles/layout';
+import {createThemedStyles} from '../styles/theme';
+import type {ChoiceProps} from './choices';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export function TabStrip<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={READABLE_WIDTH}
+      contentContainerStyle={styles.content}>
+      <View role="tablist" aria-label={label} style={styles.tabs}>
+        {choices.map(choice => {
+          const isSelected = choice.value === value;
+          return (
+            <Touchable
+              key={choice.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(choice.value)}
+              style={[styles.tab, isSelected && styles.selected]}>
+              <Text
+                variant={isSelected ? 'captionStrong' : 'caption'}
+                color={isSelected ? 'primary' : 'muted'}>
+                {choice.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  content: {flexGrow: 1},
+  tabs: {flexGrow: 1, flexDirection: 'row', paddingHorizontal: 8},
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 8,
+    borderBottomWidth: 3,
+    borderColor: palette.transparent,
+  },
+  selected: {borderColor: palette.primary},
+}));

@@ -1,0 +1,12 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {use} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWideWindow} from '../../styles/layout';
+
+/** The space to leave for the home indicator. The bottom tab bar leaves it for its screens. */
+export function useBottomInset(): number {
+  const {bottom} = useSafeAreaInsets();
+  const isWideWindow = useIsWideWindow();
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  return isInTab && !isWideWindow ? 0 : bottom;
+}

@@ -1,0 +1,3 @@
+export function TeamRecordCard(_props: {teamId: string; leagueId: string}) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamScoringSection(_props: {teamId: string; leagueId: string}) {
+  return null;
+}

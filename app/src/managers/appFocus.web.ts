@@ -1,0 +1,3 @@
+export function isAppFocused(): boolean {
+  return document.hasFocus();
+}

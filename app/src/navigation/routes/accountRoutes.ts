@@ -1,0 +1,5 @@
+import {defineRoute} from '../defineRoute';
+
+export const accountRoutes = {
+  Admins: defineRoute('admin/admins', () => import('../../scenes/admins/AdminsScene')),
+};

@@ -1,0 +1,2 @@
+/** A phone bundle already contains every scene. */
+export function usePrefetchScenes(): void {}

@@ -1,0 +1,28 @@
+import type {ErrorBody} from '@pinnie/contract/errors';
+import {create, isAxiosError, type AxiosInstance} from 'axios';
+import type {ApiError} from './apiError';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export function createHttpClient(apiUrl: string): AxiosInstance {
+  return create({baseURL: `${apiUrl}/api`, timeout: REQUEST_TIMEOUT_MS});
+}
+
+export function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) {
+    throw error;
+  }
+  const status = error.response?.status ?? null;
+  const {
+    message = "Can't reach Pinnie. Check your connection.",
+    code,
+    version,
+  } = error.response?.data ?? {};
+  return {
+    kind: status === null || status >= 500 ? 'unavailable' : 'refused',
+    status,
+    message,
+    code,
+    version,
+  };
+}

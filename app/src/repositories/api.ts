@@ -1,0 +1,10 @@
+import {RESOURCE_TYPES} from '@pinnie/contract/resources';
+import {createApi} from '@reduxjs/toolkit/query/react';
+import {baseQuery} from './baseQuery';
+
+/** Each repository injects its endpoints here. */
+export const api = createApi({baseQuery, tagTypes: RESOURCE_TYPES, endpoints: () => ({})});
+
+export function invalidateAllResources() {
+  return api.util.invalidateTags([...RESOURCE_TYPES]);
+}

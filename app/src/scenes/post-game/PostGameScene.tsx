@@ -1,0 +1,6 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import {Screen} from '../../components/screen/Screen';
+
+export default function PostGameScene(_props: StaticScreenProps<{leagueId: string}>) {
+  return <Screen title="PostGame" />;
+}

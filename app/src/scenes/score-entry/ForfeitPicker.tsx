@@ -1,0 +1,51 @@
+import checkboxBlankOutline from '@iconify-icons/mdi/checkbox-blank-outline';
+import checkboxMarked from '@iconify-icons/mdi/checkbox-marked';
+import type {Game} from '@pinnie/contract/games';
+import {xor} from 'es-toolkit/array';
+import {ListCard} from '../../components/Card';
+import {Crest} from '../../components/Crest';
+import {FieldFrame} from '../../components/forms/FieldFrame';
+import {useFormValue} from '../../components/forms/useFormValue';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {listGameSides} from '../../utils/gameSides';
+import {capitalizeFirst} from '../../utils/text';
+
+export function ForfeitPicker({game}: {game: Game}) {
+  const {value: teamIds, error, setValue} = useFormValue<(string | null)[]>('teamIds');
+  const allowsBoth = game.bracketLabel === null;
+  return (
+    <FieldFrame
+      label="Who forfeited?"
+      hint={
+        allowsBoth
+          ? 'Pick one team or both. A forfeit counts as a 0–1 loss.'
+          : 'The other team goes on.'
+      }
+      error={error}>
+      <ListCard>
+        {listGameSides(game).map(({side, teamId, name}) => {
+          const isChecked = teamIds.includes(teamId);
+          return (
+            <ListRow
+              key={side}
+              role="checkbox"
+              aria-checked={isChecked}
+              title={name}
+              caption={capitalizeFirst(side)}
+              leading={<Crest teamId={teamId} name={name} />}
+              trailing={
+                <Icon
+                  source={isChecked ? checkboxMarked : checkboxBlankOutline}
+                  size={28}
+                  color={isChecked ? 'primary' : 'outline'}
+                />
+              }
+              onPress={() => setValue(allowsBoth ? xor(teamIds, [teamId]) : [teamId])}
+            />
+          );
+        })}
+      </ListCard>
+    </FieldFrame>
+  );
+}

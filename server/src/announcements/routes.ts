@@ -1,0 +1,4 @@
+import type {RouteContext} from '../context';
+import type {Api} from '../http/api';
+
+export function registerAnnouncementRoutes(_api: Api, _context: RouteContext): void {}
