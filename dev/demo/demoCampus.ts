@@ -1,0 +1,111 @@
+import type {CreateLeagueRequest} from '@pinnie/contract/leagues';
+import {updateUser} from '@pinnie/server/src/accounts/profile';
+import type {Database} from '@pinnie/server/src/db/database';
+import type {Viewer} from '@pinnie/server/src/http/viewer';
+import {createLeague} from '@pinnie/server/src/leagues/createLeague';
+import {approveRegistration} from '@pinnie/server/src/registrations/approveRegistration';
+import {registerTeam} from '@pinnie/server/src/registrations/registerTeam';
+import {addSchool} from '@pinnie/server/src/schools/addSchool';
+import {createTeam} from '@pinnie/server/src/teams/createTeam';
+import {answerJoinRequest, createJoinRequest} from '@pinnie/server/src/teams/joinRequests';
+import {getDay} from './relativeDates';
+import {getStudentName} from './studentNames';
+
+export interface DemoTeam {
+  id: string;
+  name: string;
+  captain: Viewer;
+  /** The captain first. */
+  members: Viewer[];
+}
+
+export type DemoCampus = Awaited<ReturnType<typeof createDemoCampus>>;
+
+type LeagueFields = Pick<CreateLeagueRequest, 'name' | 'sport'> & Partial<CreateLeagueRequest>;
+
+/** Creates a school, and returns builders that fill it through the server's use cases. */
+export async function createDemoCampus(
+  db: Database,
+  {name, domain}: {name: string; domain: string},
+  adminName: string,
+) {
+  const getEmail = (displayName: string) =>
+    `${displayName.toLowerCase().replace(' ', '.')}@${domain}`;
+  const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
+  const {schoolId, adminId} = await addSchool(db, {
+    name,
+    domains: [domain],
+    timeZone,
+    adminEmail: getEmail(adminName),
+  });
+  const admin: Viewer = {userId: adminId, schoolId, isAdmin: true};
+  await updateUser(db, adminId, {displayName: adminName});
+  let generatedNameCount = 0;
+
+  async function addStudent(displayName = getStudentName(generatedNameCount++)): Promise<Viewer> {
+    const {id} = await db
+      .insertInto('users')
+      .values({schoolId, displayName, email: getEmail(displayName)})
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return {userId: id, schoolId, isAdmin: false};
+  }
+
+  /** The roster starts with `knownMembers`, captain first, and is filled to `size` with new students. */
+  async function addTeam(
+    teamName: string,
+    leagueId: string,
+    size: number,
+    knownMembers: Viewer[] = [],
+  ): Promise<DemoTeam> {
+    const captain = knownMembers[0] ?? (await addStudent());
+    const {id} = await createTeam(db, captain, {name: teamName, openToRequests: true, leagueId});
+    const members = [captain];
+    while (members.length < size) {
+      const player = knownMembers[members.length] ?? (await addStudent());
+      const request = await createJoinRequest(db, player, {teamId: id});
+      await answerJoinRequest(db, captain, request.id, {status: 'accepted'});
+      members.push(player);
+    }
+    return {id, name: teamName, captain, members};
+  }
+
+  /** Creates a league whose registration is open today. */
+  function openLeague(fields: LeagueFields) {
+    return createLeague(db, admin, {
+      type: 'league',
+      status: 'registration',
+      regOpens: getDay(-7),
+      regCloses: getDay(0),
+      rosterMin: 5,
+      rosterMax: 12,
+      maxTeams: 8,
+      ...fields,
+    });
+  }
+
+  async function approveTeam(leagueId: string, team: DemoTeam): Promise<DemoTeam> {
+    const registration = await registerTeam(db, team.captain, {leagueId, teamId: team.id});
+    await approveRegistration(db, admin, registration.id);
+    return team;
+  }
+
+  /** Moves a league's registration period into the past, where its season needs it to be. */
+  async function backdateRegistration(leagueId: string, closingDayOffset: number): Promise<void> {
+    await db
+      .updateTable('leagues')
+      .set({regOpens: getDay(closingDayOffset - 14), regCloses: getDay(closingDayOffset)})
+      .where('id', '=', leagueId)
+      .execute();
+  }
+
+  return {db, admin, addStudent, addTeam, openLeague, approveTeam, backdateRegistration};
+}
+
+export function findTeam(teams: DemoTeam[], name: string): DemoTeam {
+  const team = teams.find(candidate => candidate.name === name);
+  if (!team) {
+    throw new Error(`The demo has no team named ${name}.`);
+  }
+  return team;
+}

@@ -1,0 +1,78 @@
+import {networkInterfaces} from 'node:os';
+import {parseArgs} from 'node:util';
+import {createSmtpMailer} from '@pinnie/server/adapters/smtpMailer';
+import {createSocketPushGateway} from '@pinnie/server/adapters/socketPushGateway';
+import {buildServer} from '@pinnie/server/src/buildServer';
+import {exitWithError} from '@pinnie/server/src/startupError';
+import {MailDev} from 'maildev';
+import {DEV_PORTS} from '../ports';
+import {registerDevRoutes} from './devRoutes';
+import {prepareDatabase} from './prepareDatabase';
+import {createRecordingPushGateway} from './recordingPushGateway';
+import {startExpo} from './startExpo';
+
+const LOOPBACK = '127.0.0.1';
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const lanAddress = addresses.find(address => address?.family === 'IPv4' && !address.internal);
+  if (!lanAddress) {
+    throw new Error('--lan needs a network connection, and this computer has none.');
+  }
+  return lanAddress.address;
+}
+
+async function startDevelopment() {
+  const {values: options} = parseArgs({
+    options: {lan: {type: 'boolean', default: false}, reset: {type: 'boolean', default: false}},
+  });
+  const hostname = options.lan ? findLanAddress() : 'localhost';
+  const publicUrl = `http://${hostname}:${DEV_PORTS.api}`;
+  const webAppUrl = `http://${hostname}:${DEV_PORTS.app}`;
+
+  const database = await prepareDatabase(options);
+  await new MailDev({
+    smtp: DEV_PORTS.smtp,
+    web: DEV_PORTS.mailbox,
+    ip: LOOPBACK,
+    webIp: LOOPBACK,
+    silent: true,
+  }).start();
+
+  const pushGateway = createRecordingPushGateway(createSocketPushGateway(database.db));
+  const server = await buildServer({
+    database,
+    pushGateway,
+    mailer: createSmtpMailer(
+      `smtp://${LOOPBACK}:${DEV_PORTS.smtp}?ignoreTLS=true`,
+      'Pinnie <pinnie@example.edu>',
+    ),
+    settings: {
+      publicUrl,
+      webAppUrl,
+      allowedOrigins: [hostname, 'localhost', LOOPBACK].map(
+        host => `http://${host}:${DEV_PORTS.app}`,
+      ),
+      logLevel: 'warn',
+    },
+  });
+  registerDevRoutes(server, database.db, pushGateway.sends);
+  await server.listen({host: options.lan ? '0.0.0.0' : 'localhost', port: DEV_PORTS.api});
+
+  console.log(`
+  App              ${webAppUrl}
+  Expo Go          exp://${hostname}:${DEV_PORTS.app}
+  Mailbox          http://localhost:${DEV_PORTS.mailbox}
+  Recorded pushes  ${publicUrl}/dev/pushes
+
+  Ctrl-C stops everything.
+`);
+
+  // Expo is the only child process: each of the two ends when the other does.
+  const expo = startExpo(options).on('exit', exitCode => process.exit(exitCode ?? 0));
+  for (const event of ['SIGINT', 'SIGTERM', 'exit']) {
+    process.on(event, () => expo.kill());
+  }
+}
+
+startDevelopment().catch(exitWithError);
