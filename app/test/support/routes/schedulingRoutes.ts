@@ -1,1 +1,5 @@
-export const schedulingRoutes = {};
+import {buildGame} from '../fixtures';
+
+export const schedulingRoutes = {
+  'GET /games/makeups': () => [buildGame({status: 'cancelled', changeReason: 'Lightning'})],
+};
