@@ -1,4 +1,5 @@
 import {object, type InferType} from 'yup';
+import {MAX_SEARCH_LENGTH} from './accountLimits';
 import {defineBoolean, defineId, defineText} from './fields';
 import {LIMITS} from './limits';
 
@@ -33,6 +34,19 @@ export interface School {
   id: string;
   name: string;
 }
+
+export interface Schoolmate {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  isAdmin: boolean;
+  /** Sent only to admins. */
+  email?: string;
+}
+
+export const searchSchoolmatesSchema = object({
+  search: defineText('Search', MAX_SEARCH_LENGTH).default(''),
+});
 
 export type SignInMethod = {method: 'code'} | {method: 'sso'; url: string};
 

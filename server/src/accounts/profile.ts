@@ -3,12 +3,14 @@ import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import {NotFoundError, RuleError, UnauthorizedError} from '../http/errors';
 import {listEligibleSchools} from './eligibleSchools';
+import {normalizeForSearch} from './schoolmates';
 
 export function getUser(db: Database, userId: string): Promise<User> {
   return db
     .selectFrom('users')
     .leftJoin('schools', 'schools.id', 'users.schoolId')
-    .selectAll('users')
+    .select(['users.id', 'schoolId', 'displayName', 'email', 'photoUrl', 'isAdmin'])
+    .select(['pushToken', 'notifyPrefs', 'users.createdAt'])
     .select([
       'schools.name as schoolName',
       'schools.timeZone as schoolTimeZone',
@@ -53,7 +55,11 @@ export function updateUser(
     }
     await trx
       .updateTable('users')
-      .set({...changes, notifyPrefs: sql`notify_prefs || ${JSON.stringify(notifyPrefs)}::jsonb`})
+      .set({
+        ...changes,
+        searchName: changes.displayName && normalizeForSearch(changes.displayName),
+        notifyPrefs: sql`notify_prefs || ${JSON.stringify(notifyPrefs)}::jsonb`,
+      })
       .where('id', '=', userId)
       .execute();
     return getUser(trx, userId);

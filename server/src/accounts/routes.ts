@@ -1,8 +1,14 @@
-import {createSessionSchema, startSignInSchema, updateUserSchema} from '@pinnie/contract/accounts';
+import {
+  createSessionSchema,
+  searchSchoolmatesSchema,
+  startSignInSchema,
+  updateUserSchema,
+} from '@pinnie/contract/accounts';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
 import {listEligibleSchools} from './eligibleSchools';
 import {getUser, updateUser} from './profile';
+import {searchSchoolmates} from './schoolmates';
 import {endSession} from './sessions';
 import {completeSignIn, startSignIn} from './signIn';
 
@@ -29,6 +35,10 @@ export function registerAccountRoutes(api: Api, {db, mailer}: RouteContext): voi
     const {email} = await getUser(db, session.userId);
     return listEligibleSchools(db, email);
   });
+
+  api.get('/users', {schema: {querystring: searchSchoolmatesSchema}}, ({viewer, query}) =>
+    searchSchoolmates(db, viewer, query.search),
+  );
 
   api.get('/me', {config: {access: 'account'}}, ({session}) => getUser(db, session.userId));
 

@@ -9,10 +9,26 @@ export interface AccountTables {
     schoolId: string | null;
     email: string;
     displayName: Generated<string>;
+    /** `displayName` as `normalizeForSearch` returns it. */
+    searchName: Generated<string>;
     photoUrl: string | null;
     isAdmin: Generated<boolean>;
     pushToken: string | null;
     notifyPrefs: Generated<NotifyPrefs>;
+    createdAt: Generated<string>;
+  };
+  photos: {userId: string; id: string; jpeg: Buffer};
+  oidcProviders: {domain: string; issuer: string; clientId: string; clientSecret: string | null};
+  ssoAttempts: {
+    state: string;
+    domain: string;
+    pkceVerifier: string;
+    nonce: string;
+    deviceSecretHash: string;
+    returnUrl: string;
+    /** Null, as is `codeHash`, until the provider has authenticated the user. */
+    verifiedEmail: string | null;
+    codeHash: string | null;
     createdAt: Generated<string>;
   };
   sessions: {

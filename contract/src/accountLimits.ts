@@ -1,0 +1,3 @@
+// Apart from accounts.ts, so that shared components can read them without bundling Yup.
+export const MAX_SEARCH_RESULTS = 20;
+export const MAX_SEARCH_LENGTH = 80;
