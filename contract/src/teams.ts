@@ -1,5 +1,7 @@
 import {object, type InferType} from 'yup';
 import {defineBoolean, defineEnum, defineId, defineText} from './fields';
+import type {LeagueStatus, RegistrationWindow} from './leagues';
+import type {RegistrationStatus} from './registrations';
 
 export type TeamRole = 'captain' | 'player';
 
@@ -11,6 +13,27 @@ export interface TeamMember {
   role: TeamRole;
   jersey: number | null;
   joinedAt: string;
+}
+
+/** A team's relation to one league: it has a registration there, is forming for it, or both. */
+export interface LeagueEntry {
+  teamId: string;
+  teamName: string;
+  openToRequests: boolean;
+  /** In a completed league, the size of the roster at completion. */
+  memberCount: number;
+  leagueId: string;
+  leagueName: string;
+  leagueStatus: LeagueStatus;
+  season: string;
+  registrationWindow: RegistrationWindow;
+  rosterMin: number;
+  rosterMax: number;
+  isForming: boolean;
+  registrationId: string | null;
+  registrationStatus: RegistrationStatus | null;
+  divisionName: string | null;
+  hasGames: boolean;
 }
 
 export interface Team {

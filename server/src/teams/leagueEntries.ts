@@ -1,0 +1,79 @@
+import type {LeagueEntry} from '@pinnie/contract/teams';
+import {sql} from 'kysely';
+import type {Database} from '../db/database';
+import {ROW_COUNT} from '../db/expressions';
+import {IS_ON_LEAGUE_ROSTER} from '../leagues/leagueRoster';
+import {getRegistrationWindow} from '../leagues/registrationWindow';
+
+type EntryFilter = {teamIds: string[]} | {leagueIds: string[]};
+
+function selectEntryKeys(db: Database) {
+  return db
+    .selectFrom('teams')
+    .select(['id as teamId', 'formingLeagueId as leagueId'])
+    .union(db.selectFrom('registrations').select(['teamId', 'leagueId']));
+}
+
+function selectEntries(db: Database) {
+  return db
+    .selectFrom(selectEntryKeys(db).as('entries'))
+    .innerJoin('teams', 'teams.id', 'entries.teamId')
+    .innerJoin('leagues', 'leagues.id', 'entries.leagueId')
+    .innerJoin('schools', 'schools.id', 'leagues.schoolId')
+    .leftJoin('registrations', join =>
+      join
+        .onRef('registrations.teamId', '=', 'entries.teamId')
+        .onRef('registrations.leagueId', '=', 'entries.leagueId'),
+    )
+    .leftJoin('divisions', 'divisions.id', 'registrations.divisionId')
+    .select(eb => [
+      'teams.id as teamId',
+      'teams.name as teamName',
+      'teams.openToRequests',
+      'teams.formingLeagueId',
+      'leagues.id as leagueId',
+      'leagues.name as leagueName',
+      'leagues.status as leagueStatus',
+      'leagues.season',
+      'leagues.regOpens',
+      'leagues.regCloses',
+      'leagues.rosterMin',
+      'leagues.rosterMax',
+      'registrations.id as registrationId',
+      'registrations.status as registrationStatus',
+      'divisions.name as divisionName',
+      sql<string>`(now() at time zone schools.time_zone)::date`.as('today'),
+      sql<boolean>`exists (
+        select from games
+        where games.league_id = leagues.id and teams.id in (home_team_id, away_team_id)
+      )`.as('hasGames'),
+      eb
+        .selectFrom('teamMembers')
+        .select(ROW_COUNT.as('count'))
+        .whereRef('teamMembers.teamId', '=', 'teams.id')
+        .where(IS_ON_LEAGUE_ROSTER)
+        .$asScalar()
+        .$notNull()
+        .as('memberCount'),
+    ]);
+}
+
+/** Lists entries, newest league first. The caller scopes the ids in `filter` to the school. */
+export async function listEntries(db: Database, filter: EntryFilter): Promise<LeagueEntry[]> {
+  const rows = await selectEntries(db)
+    .where(eb =>
+      'teamIds' in filter
+        ? eb('entries.teamId', '=', eb.fn.any(eb.val(filter.teamIds)))
+        : eb('entries.leagueId', '=', eb.fn.any(eb.val(filter.leagueIds))),
+    )
+    .orderBy('leagues.createdAt', 'desc')
+    .execute();
+  return rows
+    .map(({formingLeagueId, regOpens, regCloses, today, ...entry}) => {
+      const league = {status: entry.leagueStatus, regOpens, regCloses};
+      const registrationWindow = getRegistrationWindow(league, today);
+      const isForming = formingLeagueId === entry.leagueId && registrationWindow !== 'closed';
+      return {...entry, registrationWindow, isForming};
+    })
+    .filter(entry => entry.isForming || entry.registrationId !== null);
+}
