@@ -74,6 +74,9 @@ export default defineConfig(
       'import/no-cycle': ['error', {ignoreExternal: true}],
       'import/no-restricted-paths': ['error', {basePath: import.meta.dirname, zones: importZones}],
       'import/order': ['error', {alphabetize: {order: 'asc', caseInsensitive: true}}],
+      // Text is never parsed as HTML, and copy reads better with its apostrophes.
+      'react/no-unescaped-entities': 'off',
+      'import/no-named-as-default-member': 'off',
       'no-nested-ternary': 'error',
     },
   },
