@@ -1,5 +1,22 @@
 import type {Generated} from 'kysely';
 
 export interface ChatTables {
-  channels: {id: Generated<string>; teamId: string | null; leagueId: string | null};
+  channels: {
+    id: Generated<string>;
+    teamId: string | null;
+    leagueId: string | null;
+    lastSequence: Generated<number>;
+  };
+  messages: {
+    channelId: string;
+    sequence: number;
+    authorId: string;
+    /** Null once deleted. The row stays for `requestId` deduplication and the rate limit. */
+    body: string | null;
+    requestId: string | null;
+    createdAt: Generated<string>;
+  };
+  readMarkers: {userId: string; channelId: string; lastReadSequence: number};
+  /** The view that defines channel access. A user has one row for each source of access. */
+  channelMembers: {channelId: string; userId: string};
 }

@@ -1,0 +1,68 @@
+import type {MessageKey} from '@pinnie/contract/chat';
+import {partition} from 'es-toolkit';
+import type {RouteContext} from '../context';
+import {sendFrame, type Connection} from '../realtime/socketRegistry';
+import {listMemberIds} from './channelAccess';
+import {findMessage} from './messageQueries';
+
+/** Returns a function that runs the tasks of each key one at a time, in call order. */
+function createKeyedQueue() {
+  const lastTasks = new Map<string, Promise<void>>();
+
+  return async function enqueueTask(key: string, runTask: () => Promise<void>): Promise<void> {
+    const task = (lastTasks.get(key) ?? Promise.resolve()).then(runTask, runTask);
+    lastTasks.set(key, task);
+    try {
+      await task;
+    } finally {
+      if (lastTasks.get(key) === task) {
+        lastTasks.delete(key);
+      }
+    }
+  };
+}
+
+/** Forwards the chat events of every server process to the sockets of this one. */
+export function startMessageDelivery({db, events, sockets}: RouteContext) {
+  const joinedChannelIds = new WeakMap<Connection, Set<string>>();
+  const enqueueTask = createKeyedQueue();
+
+  function hasJoined(connection: Connection, channelId: string): boolean {
+    return joinedChannelIds.get(connection)?.has(channelId) ?? false;
+  }
+
+  /** Membership is read for each event, so a join grants nothing once access has ended. */
+  async function listRecipients(channelId: string): Promise<Connection[]> {
+    return sockets.listFor({userIds: await listMemberIds(db, channelId)});
+  }
+
+  async function deliverMessage(messageKey: MessageKey): Promise<void> {
+    const message = await findMessage(db, messageKey);
+    if (!message) {
+      return;
+    }
+    const [subscribers, otherMembers] = partition(
+      await listRecipients(message.channelId),
+      connection =>
+        connection.userId === message.authorId || hasJoined(connection, message.channelId),
+    );
+    sendFrame(subscribers, {type: 'message', ...message});
+    sendFrame(otherMembers, {type: 'channelActivity', message});
+  }
+
+  events.subscribe('messagePosted', event =>
+    enqueueTask(event.channelId, () => deliverMessage(event)),
+  );
+  events.subscribe('messageDeleted', event =>
+    enqueueTask(event.channelId, async () =>
+      sendFrame(await listRecipients(event.channelId), event),
+    ),
+  );
+
+  function joinChannel(connection: Connection, channelId: string): void {
+    const channelIds = joinedChannelIds.get(connection) ?? new Set();
+    joinedChannelIds.set(connection, channelIds.add(channelId));
+  }
+
+  return {joinChannel};
+}
