@@ -1,3 +1,8 @@
+import {array, object, type InferType} from 'yup';
+import {CONSOLE_LIMITS} from './consoleLimits';
+import {defineEnum, defineText} from './fields';
+import {hasDistinctNames} from './names';
+
 export const SPORT_ICONS = [
   'soccer',
   'basketball',
@@ -20,4 +25,23 @@ export interface Sport {
   name: string;
   icon: SportIcon;
   statKeys: string[];
+  /** The number of leagues, among those that the viewer can see, that play this sport. */
+  leagueCount: number;
 }
+
+export const createSportSchema = object({
+  name: defineText('Name', CONSOLE_LIMITS.sportNameLength).required('Enter a name.'),
+  icon: defineEnum('Icon', SPORT_ICONS).required('Choose an icon.'),
+  statKeys: array(defineText('A stat name', 30).required('Name this stat, or remove it.'))
+    .typeError('Stats must be a list.')
+    .required('Stats must be a list.')
+    .max(
+      CONSOLE_LIMITS.statKeysPerSport,
+      `A sport can track at most ${CONSOLE_LIMITS.statKeysPerSport} stats.`,
+    )
+    .test('distinct', 'The same stat is listed twice.', (keys = []) => hasDistinctNames(keys)),
+});
+export type CreateSportRequest = InferType<typeof createSportSchema>;
+
+export const updateSportSchema = createSportSchema.partial();
+export type UpdateSportRequest = InferType<typeof updateSportSchema>;

@@ -4,7 +4,7 @@ import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../db/database';
 import {ROW_COUNT} from '../db/expressions';
 import {NotFoundError} from '../http/errors';
-import {isLeagueVisible, type Scope} from '../schools/scope';
+import {isLeagueVisible, requireLeague, type Scope} from '../schools/scope';
 import {getRegistrationWindow} from './registrationWindow';
 
 function selectLeagues(db: Database, scope: Scope) {
@@ -49,6 +49,19 @@ export async function listLeagues(db: Database, scope: Scope): Promise<League[]>
   const rows = await selectLeagues(db, scope)
     .orderBy('regCloses', 'desc')
     .orderBy('leagues.name')
+    .execute();
+  return rows.map(presentLeague);
+}
+
+export async function listPlayoffs(
+  db: Database,
+  scope: Scope,
+  leagueId: string,
+): Promise<League[]> {
+  await requireLeague(db, scope, leagueId);
+  const rows = await selectLeagues(db, scope)
+    .where('parentLeagueId', '=', leagueId)
+    .orderBy('leagues.createdAt')
     .execute();
   return rows.map(presentLeague);
 }

@@ -1,6 +1,6 @@
-import type {Sport} from '@pinnie/contract/sports';
+import type {CreateSportRequest} from '@pinnie/contract/sports';
 
-export const DEFAULT_SPORTS: Omit<Sport, 'id'>[] = [
+export const DEFAULT_SPORTS: CreateSportRequest[] = [
   {name: 'Soccer', icon: 'soccer', statKeys: ['goals', 'assists', 'saves']},
   {name: 'Basketball', icon: 'basketball', statKeys: ['points', 'rebounds', 'assists']},
   {name: 'Volleyball', icon: 'volleyball', statKeys: ['kills', 'aces', 'blocks']},

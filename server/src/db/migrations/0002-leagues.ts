@@ -34,6 +34,8 @@ export default /* sql */ `
     check ((status = 'completed') = (completed_at is not null))
   );
   create index on leagues (school_id);
+  create index on leagues (sport_id);
+  create index on leagues (parent_league_id) where parent_league_id is not null;
 
   create table divisions (
     id uuid primary key default gen_random_uuid(),
@@ -51,5 +53,6 @@ export default /* sql */ `
     created_at timestamptz not null default now(),
     edited_at timestamptz
   );
-  create index on announcements (league_id, created_at);
+  create index on announcements (league_id, created_at, id);
+  create index on announcements (author_id);
 `;

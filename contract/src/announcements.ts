@@ -1,0 +1,33 @@
+import {object, type InferType} from 'yup';
+import {CONSOLE_LIMITS} from './consoleLimits';
+import {defineId, defineMultilineText, defineText} from './fields';
+import type {SportIcon} from './sports';
+
+export interface Announcement {
+  id: string;
+  leagueId: string;
+  leagueName: string;
+  sportIcon: SportIcon;
+  /** The author's fields are null once that account is deleted. */
+  authorId: string | null;
+  authorName: string | null;
+  authorPhotoUrl: string | null;
+  title: string;
+  body: string;
+  createdAt: string;
+  editedAt: string | null;
+}
+
+export const createAnnouncementSchema = object({
+  title: defineText('Title', CONSOLE_LIMITS.announcementTitleLength).required('Enter a title.'),
+  body: defineMultilineText('Message', CONSOLE_LIMITS.announcementBodyLength).required(
+    'Enter a message.',
+  ),
+});
+export type CreateAnnouncementRequest = InferType<typeof createAnnouncementSchema>;
+
+export const updateAnnouncementSchema = createAnnouncementSchema.partial();
+export type UpdateAnnouncementRequest = InferType<typeof updateAnnouncementSchema>;
+
+/** `before` is the id of the last announcement of the previous page. */
+export const listAnnouncementsSchema = object({before: defineId('Announcement')});

@@ -1,0 +1,43 @@
+import type {LeagueProgress} from '@pinnie/contract/leagues';
+import type {Database} from '../db/database';
+import {ROW_COUNT} from '../db/expressions';
+import {NotFoundError} from '../http/errors';
+import {isLeagueVisible, type Scope} from '../schools/scope';
+
+export function getLeagueProgress(
+  db: Database,
+  scope: Scope,
+  leagueId: string,
+): Promise<LeagueProgress> {
+  const count = ROW_COUNT.as('count');
+  const registrations = db
+    .selectFrom('registrations')
+    .select(count)
+    .where('leagueId', '=', leagueId);
+  const games = db.selectFrom('games').select(count).where('leagueId', '=', leagueId);
+  return db
+    .selectFrom('leagues')
+    .select([
+      registrations.where('status', '=', 'pending').as('pendingTeamCount'),
+      registrations.where('status', '=', 'approved').as('approvedTeamCount'),
+      db
+        .selectFrom('teams')
+        .select(count)
+        .where('formingLeagueId', '=', leagueId)
+        .where('deletedAt', 'is', null)
+        .as('formingTeamCount'),
+      db
+        .selectFrom('freeAgentPosts')
+        .select(count)
+        .where('leagueId', '=', leagueId)
+        .where('active', '=', true)
+        .as('freeAgentCount'),
+      games.as('gameCount'),
+      games.where('status', 'in', ['scheduled', 'live']).as('remainingGameCount'),
+      games.where('status', '=', 'cancelled').as('cancelledGameCount'),
+    ])
+    .where('leagues.id', '=', leagueId)
+    .where(isLeagueVisible(scope))
+    .$narrowType<LeagueProgress>()
+    .executeTakeFirstOrThrow(() => new NotFoundError('league'));
+}
