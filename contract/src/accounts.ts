@@ -48,7 +48,19 @@ export const searchSchoolmatesSchema = object({
   search: defineText('Search', MAX_SEARCH_LENGTH).default(''),
 });
 
-export type SignInMethod = {method: 'code'} | {method: 'sso'; url: string};
+export interface SsoRequest {
+  /** The school's sign-in page. */
+  url: string;
+  /** Stays on the device, which must present it with the code that the browser brings back. */
+  deviceSecret: string;
+}
+
+export type SignInMethod = {method: 'code'} | ({method: 'sso'} & SsoRequest);
+
+/** The app path to which single sign-on returns, with `?code=` or `?error=`. */
+export const SSO_RETURN_PATH = 'sign-in';
+
+export type SsoErrorCode = 'denied' | 'expired' | 'emailRejected' | 'providerFailed';
 
 export interface SignInResult {
   token: string;
@@ -63,7 +75,11 @@ export const emailSchema = defineText('Email', 254)
   .email('Enter an email such as you@school.edu.')
   .required('Enter your school email.');
 
-export const startSignInSchema = object({email: emailSchema});
+export const startSignInSchema = object({
+  email: emailSchema,
+  returnUrl: defineText('Return address', 200),
+});
+export type StartSignInRequest = InferType<typeof startSignInSchema>;
 
 export const createSessionSchema = object({
   email: emailSchema,
@@ -72,12 +88,15 @@ export const createSessionSchema = object({
       typeof value === 'string' ? value.replace(/[\s-]/g, '') : value,
     )
     .required(`Enter the ${LIMITS.signInCodeLength}-digit code from the email.`),
+  deviceSecret: defineText('Device secret', 64),
 });
 export type CreateSessionRequest = InferType<typeof createSessionSchema>;
 
+const displayNameSchema = defineText('Name', 40).matches(/[\p{L}\p{N}]/u, 'Enter your name.');
+
 export const updateUserSchema = object({
   schoolId: defineId('School'),
-  displayName: defineText('Name', 40).min(1, 'Enter your name.'),
+  displayName: displayNameSchema,
   pushToken: defineText('Push token', 200).nullable(),
   notifyPrefs: object({
     posted: defineBoolean('posted'),
@@ -90,3 +109,8 @@ export const updateUserSchema = object({
     .default(undefined),
 });
 export type UpdateUserRequest = InferType<typeof updateUserSchema>;
+
+export const welcomeSchema = object({
+  schoolId: defineId('School').required('Pick your school.'),
+  displayName: displayNameSchema.defined(),
+});

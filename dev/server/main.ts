@@ -3,10 +3,13 @@ import {parseArgs} from 'node:util';
 import {createSmtpMailer} from '@pinnie/server/adapters/smtpMailer';
 import {createSocketPushGateway} from '@pinnie/server/adapters/socketPushGateway';
 import {buildServer} from '@pinnie/server/src/buildServer';
+import {OIDC_CALLBACK_PATH, setOidcProvider} from '@pinnie/server/src/schools/oidcProviders';
 import {exitWithError} from '@pinnie/server/src/startupError';
 import {MailDev} from 'maildev';
+import {DEMO_SCHOOL, SECOND_SCHOOL} from '../demo/testLogins';
 import {DEV_PORTS} from '../ports';
 import {registerDevRoutes} from './devRoutes';
+import {startIdentityProvider} from './identity-provider/startIdentityProvider';
 import {prepareDatabase} from './prepareDatabase';
 import {createRecordingPushGateway} from './recordingPushGateway';
 import {startExpo} from './startExpo';
@@ -29,6 +32,8 @@ async function startDevelopment() {
   const hostname = options.lan ? findLanAddress() : 'localhost';
   const publicUrl = `http://${hostname}:${DEV_PORTS.api}`;
   const webAppUrl = `http://${hostname}:${DEV_PORTS.app}`;
+  const listenHost = options.lan ? '0.0.0.0' : 'localhost';
+  const appHosts = [hostname, 'localhost', LOOPBACK].map(host => `${host}:${DEV_PORTS.app}`);
 
   const database = await prepareDatabase(options);
   await new MailDev({
@@ -38,6 +43,14 @@ async function startDevelopment() {
     webIp: LOOPBACK,
     silent: true,
   }).start();
+
+  const {registration} = await startIdentityProvider({
+    schoolName: SECOND_SCHOOL.name,
+    issuer: `http://${hostname}:${DEV_PORTS.identityProvider}`,
+    listenHost,
+    redirectUri: publicUrl + OIDC_CALLBACK_PATH,
+  });
+  await setOidcProvider(database.db, {domain: SECOND_SCHOOL.domain, ...registration});
 
   const pushGateway = createRecordingPushGateway(createSocketPushGateway(database.db));
   const server = await buildServer({
@@ -50,20 +63,22 @@ async function startDevelopment() {
     settings: {
       publicUrl,
       webAppUrl,
-      allowedOrigins: [hostname, 'localhost', LOOPBACK].map(
-        host => `http://${host}:${DEV_PORTS.app}`,
-      ),
+      allowedOrigins: appHosts.map(host => `http://${host}`),
+      extraLinkPrefixes: appHosts.map(host => `exp://${host}/--/`),
       logLevel: 'warn',
     },
   });
   registerDevRoutes(server, database.db, pushGateway.sends);
-  await server.listen({host: options.lan ? '0.0.0.0' : 'localhost', port: DEV_PORTS.api});
+  await server.listen({host: listenHost, port: DEV_PORTS.api});
 
   console.log(`
   App              ${webAppUrl}
   Expo Go          exp://${hostname}:${DEV_PORTS.app}
   Mailbox          http://localhost:${DEV_PORTS.mailbox}
   Recorded pushes  ${publicUrl}/dev/pushes
+
+  Any address at ${DEMO_SCHOOL.domain} signs in with a code from the mailbox.
+  Any address at ${SECOND_SCHOOL.domain} signs in on a local school sign-in page.
 
   Ctrl-C stops everything.
 `);

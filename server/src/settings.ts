@@ -15,6 +15,8 @@ export interface ServerSettings {
   webAppUrl: string;
   /** Origins other than `publicUrl` from which browsers may call the API. */
   allowedOrigins: string[];
+  /** Deep-link prefixes of the phone app besides its own scheme, to which single sign-on may return. */
+  extraLinkPrefixes?: string[];
   /** The exported web app to serve, if any. */
   webAppDirectory?: string;
   trustProxy?: string;

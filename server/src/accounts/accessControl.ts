@@ -4,8 +4,6 @@ import type {Api} from '../http/api';
 import {ForbiddenError, UnauthorizedError} from '../http/errors';
 import {findSession} from './sessions';
 
-const POLICY_VIOLATION_CLOSE_CODE = 1008;
-
 /** A browser's WebSocket cannot set headers, so an upgrade carries its token in the query. */
 function readToken(request: FastifyRequest): string | undefined {
   if (request.ws) {
@@ -15,8 +13,8 @@ function readToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-/** Enforces each route's `access` level, and closes the sockets of sessions that end. */
-export function registerAccessControl(api: Api, {db, events, sockets}: RouteContext): void {
+/** Enforces each route's `access` level. */
+export function registerAccessControl(api: Api, {db}: RouteContext): void {
   api.decorateRequest('session');
   api.decorateRequest('viewer');
 
@@ -42,13 +40,5 @@ export function registerAccessControl(api: Api, {db, events, sockets}: RouteCont
       throw new ForbiddenError('Only a league admin can do that.');
     }
     request.viewer = {userId, schoolId, isAdmin};
-  });
-
-  events.subscribe('sessionEnded', ({userId, sessionId}) => {
-    for (const connection of sockets.listFor({userIds: [userId]})) {
-      if (!sessionId || connection.sessionId === sessionId) {
-        connection.socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Session ended');
-      }
-    }
   });
 }

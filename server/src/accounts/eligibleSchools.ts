@@ -1,6 +1,7 @@
 import type {School} from '@pinnie/contract/accounts';
 import type {Database} from '../db/database';
 import {ForbiddenError} from '../http/errors';
+import {getEmailDomain} from '../schools/domains';
 
 /** Lists the schools whose email domains include the domain of `email`. */
 export function listEligibleSchools(db: Database, email: string): Promise<School[]> {
@@ -8,7 +9,7 @@ export function listEligibleSchools(db: Database, email: string): Promise<School
     .selectFrom('schools')
     .innerJoin('schoolDomains', 'schoolDomains.schoolId', 'schools.id')
     .select(['id', 'name'])
-    .where('domain', '=', email.slice(email.lastIndexOf('@') + 1))
+    .where('domain', '=', getEmailDomain(email))
     .orderBy('name')
     .execute();
 }

@@ -2,6 +2,7 @@ import type {UpdateUserRequest, User} from '@pinnie/contract/accounts';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import {NotFoundError, RuleError, UnauthorizedError} from '../http/errors';
+import {publishChange} from '../realtime/events';
 import {listEligibleSchools} from './eligibleSchools';
 import {normalizeForSearch} from './schoolmates';
 
@@ -22,6 +23,20 @@ export function getUser(db: Database, userId: string): Promise<User> {
     ])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(() => new UnauthorizedError());
+}
+
+/** Refreshes the rosters on which teammates see the name and photo of `userId`. */
+export async function publishRosterChange(db: Database, userId: string): Promise<void> {
+  const teammates = await db
+    .selectFrom('teamMembers as own')
+    .innerJoin('teamMembers as teammate', 'teammate.teamId', 'own.teamId')
+    .select('teammate.userId')
+    .distinct()
+    .where('own.userId', '=', userId)
+    .where('own.leftAt', 'is', null)
+    .where('teammate.leftAt', 'is', null)
+    .execute();
+  await publishChange(db, {userIds: teammates.map(teammate => teammate.userId)}, [{type: 'Team'}]);
 }
 
 async function assertCanPickSchool(
@@ -62,6 +77,10 @@ export function updateUser(
       })
       .where('id', '=', userId)
       .execute();
+    await publishChange(trx, {userIds: [userId]}, [{type: 'Me'}]);
+    if (changes.displayName) {
+      await publishRosterChange(trx, userId);
+    }
     return getUser(trx, userId);
   });
 }

@@ -1,50 +1,66 @@
-import {
-  createSessionSchema,
-  searchSchoolmatesSchema,
-  startSignInSchema,
-  updateUserSchema,
-} from '@pinnie/contract/accounts';
+import {searchSchoolmatesSchema, updateUserSchema} from '@pinnie/contract/accounts';
+import type {FastifyRequest} from 'fastify';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
+import {idParams} from '../http/validation';
+import {listAdmins} from '../schools/adminRole';
+import {setAdminRole} from './admins';
+import {deleteAccount} from './deleteAccount';
 import {listEligibleSchools} from './eligibleSchools';
+import {registerPhotoRoutes} from './photoRoutes';
 import {getUser, updateUser} from './profile';
 import {searchSchoolmates} from './schoolmates';
-import {endSession} from './sessions';
-import {completeSignIn, startSignIn} from './signIn';
+import {registerSessionCleanup} from './sessionCleanup';
+import {registerSignInRoutes} from './signInRoutes';
 
-// A whole campus shares one IP address, so this ceiling is high. The strict limit is per email.
-const SIGN_IN_CONFIG = {access: 'public', rateLimit: {max: 3000, timeWindow: '1 minute'}} as const;
+const RATE_LIMIT = {
+  max: 240,
+  timeWindow: '1 minute',
+  keyGenerator: (request: FastifyRequest) => request.session.userId,
+};
 
-export function registerAccountRoutes(api: Api, {db, mailer}: RouteContext): void {
-  api.post('/auth/start', {config: SIGN_IN_CONFIG, schema: {body: startSignInSchema}}, ({body}) =>
-    startSignIn(db, mailer, body.email),
-  );
-
-  api.post(
-    '/auth/session',
-    {config: SIGN_IN_CONFIG, schema: {body: createSessionSchema}},
-    ({body}) => completeSignIn(db, body),
-  );
-
-  api.delete('/auth/session', {config: {access: 'account'}}, async ({session}, reply) => {
-    await endSession(db, session);
-    return reply.status(204).send();
-  });
+export function registerAccountRoutes(api: Api, routeContext: RouteContext): void {
+  const context = {...routeContext, log: api.log};
+  const {db} = context;
+  registerSessionCleanup(api, context);
+  registerSignInRoutes(api, context);
+  api.register(async (scope: Api) => registerPhotoRoutes(scope, context));
 
   api.get('/schools', {config: {access: 'account'}}, async ({session}) => {
     const {email} = await getUser(db, session.userId);
     return listEligibleSchools(db, email);
   });
 
-  api.get('/users', {schema: {querystring: searchSchoolmatesSchema}}, ({viewer, query}) =>
-    searchSchoolmates(db, viewer, query.search),
-  );
-
   api.get('/me', {config: {access: 'account'}}, ({session}) => getUser(db, session.userId));
 
   api.patch(
     '/me',
-    {config: {access: 'account'}, schema: {body: updateUserSchema}},
+    {config: {access: 'account', rateLimit: RATE_LIMIT}, schema: {body: updateUserSchema}},
     ({session, body}) => updateUser(db, session.userId, body),
+  );
+
+  api.delete('/me', {config: {access: 'account'}}, async ({session}, reply) => {
+    await deleteAccount(db, session);
+    return reply.status(204).send();
+  });
+
+  api.get(
+    '/users',
+    {config: {rateLimit: RATE_LIMIT}, schema: {querystring: searchSchoolmatesSchema}},
+    ({viewer, query}) => searchSchoolmates(db, viewer, query.search),
+  );
+
+  api.get('/admins', {config: {access: 'admin'}}, ({viewer}) => listAdmins(db, viewer.schoolId));
+
+  api.put(
+    '/admins/:id',
+    {config: {access: 'admin'}, schema: {params: idParams}},
+    ({viewer, params}) => setAdminRole(db, viewer, params.id, {isAdmin: true}),
+  );
+
+  api.delete(
+    '/admins/:id',
+    {config: {access: 'admin'}, schema: {params: idParams}},
+    ({viewer, params}) => setAdminRole(db, viewer, params.id, {isAdmin: false}),
   );
 }

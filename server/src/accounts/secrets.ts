@@ -1,7 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 
 export function generateToken(): string {
-  return randomBytes(32).toString('base64url');
+  return randomBytes(32).toString('hex');
 }
 
 export function hashSecret(secret: string): string {

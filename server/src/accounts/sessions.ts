@@ -1,5 +1,5 @@
 import type {Database} from '../db/database';
-import {NOW} from '../db/expressions';
+import {addSecondsToNow, NOW} from '../db/expressions';
 import type {Session} from '../http/viewer';
 import {publishEvents} from '../realtime/events';
 import {generateToken, hashSecret} from './secrets';
@@ -48,4 +48,11 @@ export function endSession(db: Database, {sessionId, userId}: Session): Promise<
     await trx.deleteFrom('sessions').where('id', '=', sessionId).execute();
     await publishEvents(trx, [{type: 'sessionEnded', userId, sessionId}]);
   });
+}
+
+export async function deleteExpiredSessions(db: Database): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<', addSecondsToNow(-SESSION_IDLE_TIMEOUT_MS / 1000))
+    .execute();
 }

@@ -1,37 +1,57 @@
-import type {CreateSessionRequest, SignInMethod, SignInResult} from '@pinnie/contract/accounts';
+import type {
+  CreateSessionRequest,
+  SignInMethod,
+  SignInResult,
+  StartSignInRequest,
+} from '@pinnie/contract/accounts';
 import type {Database} from '../db/database';
-import type {Mailer} from '../mailer';
+import {getEmailDomain} from '../schools/domains';
+import {findOidcProvider} from '../schools/oidcProviders';
+import type {AccountContext} from './accountContext';
 import {assertSchoolExists} from './eligibleSchools';
 import {getUser} from './profile';
 import {createSession} from './sessions';
-import {CODE_LIFETIME_MINUTES, issueSignInCode, redeemSignInCode} from './signInCodes';
+import {redeemSignInCode, sendSignInCode} from './signInCodes';
+import {redeemSsoCode, startSsoAttempt} from './sso/attempts';
 
 export async function startSignIn(
-  db: Database,
-  mailer: Mailer,
-  email: string,
+  context: AccountContext,
+  request: StartSignInRequest,
 ): Promise<SignInMethod> {
-  await assertSchoolExists(db, email);
-  const code = await issueSignInCode(db, email);
-  await mailer.send({
-    to: email,
-    subject: `${code} is your Pinnie sign-in code`,
-    text: `Enter ${code} in Pinnie to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
-  });
+  await assertSchoolExists(context.db, request.email);
+  const provider = await findOidcProvider(context.db, getEmailDomain(request.email));
+  if (provider) {
+    return {method: 'sso', ...(await startSsoAttempt(context, provider, request))};
+  }
+  await sendSignInCode(context, request.email);
   return {method: 'code'};
+}
+
+/** Returns the verified email. A provider's email takes precedence over the typed one. */
+async function redeemCode(
+  db: Database,
+  {email, code, deviceSecret = ''}: CreateSessionRequest,
+): Promise<string> {
+  if (await findOidcProvider(db, getEmailDomain(email))) {
+    return redeemSsoCode(db, code, deviceSecret);
+  }
+  await redeemSignInCode(db, email, code);
+  return email;
 }
 
 export async function completeSignIn(
   db: Database,
-  {email, code}: CreateSessionRequest,
+  request: CreateSessionRequest,
 ): Promise<SignInResult> {
-  await assertSchoolExists(db, email);
-  await redeemSignInCode(db, email, code);
-  const {id} = await db
-    .insertInto('users')
-    .values({email})
-    .onConflict(conflict => conflict.column('email').doUpdateSet({email}))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return {token: await createSession(db, id), user: await getUser(db, id)};
+  await assertSchoolExists(db, request.email);
+  const email = await redeemCode(db, request);
+  return db.transaction().execute(async trx => {
+    const {id} = await trx
+      .insertInto('users')
+      .values({email})
+      .onConflict(conflict => conflict.column('email').doUpdateSet({email}))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return {token: await createSession(trx, id), user: await getUser(trx, id)};
+  });
 }

@@ -2,41 +2,84 @@ import {randomInt} from 'node:crypto';
 import {LIMITS} from '@pinnie/contract/limits';
 import type {Database} from '../db/database';
 import {acquireLock, addSecondsToNow, ROW_COUNT} from '../db/expressions';
-import {RateLimitError, UnauthorizedError} from '../http/errors';
+import {BadRequestError, HttpError, RateLimitError, UnauthorizedError} from '../http/errors';
+import {RecipientRejectedError} from '../mailer';
+import type {AccountContext} from './accountContext';
 import {hashSecret} from './secrets';
 
-export const CODE_LIFETIME_MINUTES = 10;
+const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 const MAX_CODES_PER_HOUR = 5;
+const HOUR_SECONDS = 3600;
 
-/** Returns a new code for `email` and deactivates the previous one. */
-export function issueSignInCode(db: Database, email: string): Promise<string> {
+function generateCode(): string {
+  return String(randomInt(10 ** LIMITS.signInCodeLength)).padStart(LIMITS.signInCodeLength, '0');
+}
+
+/** Stores `code` as inactive, counts it toward the hourly limit, and returns its id. */
+function reserveCode(db: Database, email: string, code: string): Promise<string> {
   return db.transaction().execute(async trx => {
     await acquireLock(trx, `sign-in:${email}`);
     const {recentCount} = await trx
       .selectFrom('signInCodes')
       .select(ROW_COUNT.as('recentCount'))
       .where('email', '=', email)
-      .where('createdAt', '>', addSecondsToNow(-3600))
+      .where('createdAt', '>', addSecondsToNow(-HOUR_SECONDS))
       .executeTakeFirstOrThrow();
     if (recentCount >= MAX_CODES_PER_HOUR) {
       throw new RateLimitError("You've asked for too many codes. Try again in an hour.");
     }
-    const code = String(randomInt(10 ** LIMITS.signInCodeLength)).padStart(
-      LIMITS.signInCodeLength,
-      '0',
-    );
+    const {id} = await trx
+      .insertInto('signInCodes')
+      .values({email, codeHash: hashSecret(code), isActive: false})
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  });
+}
+
+/** Makes `codeId` the only active code of `email`. */
+function activateCode(db: Database, email: string, codeId: string): Promise<void> {
+  return db.transaction().execute(async trx => {
+    await acquireLock(trx, `sign-in:${email}`);
     await trx
       .updateTable('signInCodes')
-      .set({isActive: false})
+      .set(eb => ({isActive: eb('id', '=', codeId).$castTo<boolean>()}))
       .where('email', '=', email)
       .execute();
-    await trx
-      .insertInto('signInCodes')
-      .values({email, codeHash: hashSecret(code)})
-      .execute();
-    return code;
   });
+}
+
+/** A failed delivery neither counts toward the hourly limit nor deactivates the previous code. */
+export async function sendSignInCode(
+  {db, mailer, log}: AccountContext,
+  email: string,
+): Promise<void> {
+  const code = generateCode();
+  const codeId = await reserveCode(db, email, code);
+  try {
+    await mailer.send({
+      to: email,
+      subject: `${code} is your Pinnie sign-in code`,
+      text: `Enter ${code} in Pinnie to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
+    });
+  } catch (error) {
+    await db.deleteFrom('signInCodes').where('id', '=', codeId).execute();
+    if (error instanceof RecipientRejectedError) {
+      throw new BadRequestError("We couldn't deliver a code to that address. Check the spelling.");
+    }
+    log.error(error, 'Sending a sign-in code failed');
+    throw new HttpError(503, "We couldn't send your code just now. Try again in a moment.");
+  }
+  await activateCode(db, email, codeId);
+}
+
+/** Keeps the last hour's codes, which the hourly limit counts. */
+export async function deleteExpiredCodes(db: Database): Promise<void> {
+  await db
+    .deleteFrom('signInCodes')
+    .where('createdAt', '<', addSecondsToNow(-HOUR_SECONDS))
+    .execute();
 }
 
 /** Counts the attempt and consumes a matching code in one statement, so neither can be raced. */

@@ -29,6 +29,7 @@ export function sendFrame(connections: Iterable<Connection>, frame: ServerFrame)
 /** Tracks the open sockets of this process. */
 export function createSocketRegistry() {
   const connectionsByUser = new Map<string, Set<Connection>>();
+  const addHandlers: ((connection: Connection) => void)[] = [];
 
   function add(connection: Connection): void {
     const connections = connectionsByUser.get(connection.userId) ?? new Set();
@@ -39,6 +40,12 @@ export function createSocketRegistry() {
         connectionsByUser.delete(connection.userId);
       }
     });
+    addHandlers.forEach(handler => handler(connection));
+  }
+
+  /** Calls `handler` for each later connection, once it is registered. */
+  function onAdd(handler: (connection: Connection) => void): void {
+    addHandlers.push(handler);
   }
 
   function listAll(): Connection[] {
@@ -51,5 +58,5 @@ export function createSocketRegistry() {
       : audience.userIds.flatMap(userId => [...(connectionsByUser.get(userId) ?? [])]);
   }
 
-  return {add, listAll, listFor};
+  return {add, onAdd, listAll, listFor};
 }

@@ -1,8 +1,9 @@
 import type {Database} from '../db/database';
 import {RuleError} from '../http/errors';
+import {appointAdminByEmail} from './adminRole';
 import {DEFAULT_SPORTS} from './defaultSports';
 
-export interface NewSchool {
+interface NewSchool {
   name: string;
   domains: string[];
   timeZone: string;
@@ -26,17 +27,6 @@ export function addSchool(db: Database, {name, domains, timeZone, adminEmail}: N
       .insertInto('sports')
       .values(DEFAULT_SPORTS.map(sport => ({...sport, schoolId})))
       .execute();
-    const admin = await trx
-      .insertInto('users')
-      .values({email: adminEmail, schoolId, isAdmin: true})
-      .onConflict(conflict =>
-        conflict
-          .column('email')
-          .doUpdateSet({schoolId, isAdmin: true})
-          .where('users.schoolId', 'is', null),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new RuleError(`${adminEmail} belongs to another school.`));
-    return {schoolId, adminId: admin.id};
+    return {schoolId, adminId: await appointAdminByEmail(trx, schoolId, adminEmail)};
   });
 }

@@ -56,7 +56,7 @@ export default /* sql */ `
     email text not null,
     code_hash text not null,
     attempt_count integer not null default 0,
-    is_active boolean not null default true,
+    is_active boolean not null,
     created_at timestamptz not null default now()
   );
   create index on sign_in_codes (email, created_at);

@@ -42,7 +42,7 @@ export interface AccountTables {
     email: string;
     codeHash: string;
     attemptCount: Generated<number>;
-    isActive: Generated<boolean>;
+    isActive: boolean;
     createdAt: Generated<string>;
   };
 }

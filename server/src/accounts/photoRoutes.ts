@@ -1,0 +1,56 @@
+import multipart from '@fastify/multipart';
+import {LIMITS} from '@pinnie/contract/limits';
+import type {FastifyRequest} from 'fastify';
+import type {RouteContext} from '../context';
+import type {Api} from '../http/api';
+import {BadRequestError, HttpError} from '../http/errors';
+import {idParams} from '../http/validation';
+import {getPhoto, setPhoto} from './photos';
+
+const RATE_LIMIT = {
+  max: 10,
+  timeWindow: '1 minute',
+  keyGenerator: (request: FastifyRequest) => request.session.userId,
+};
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  let upload;
+  try {
+    const file = await request.file();
+    upload = await file?.toBuffer();
+  } catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
+      ? new HttpError(413, `A photo can be at most ${LIMITS.photoBytes / 1024 ** 2} MB.`)
+      : new BadRequestError('Send the photo as the only part of a multipart form.');
+  }
+  if (!upload) {
+    throw new BadRequestError('Choose a photo to upload.');
+  }
+  return upload;
+}
+
+/** Needs its own plugin scope, so that no other route accepts multipart bodies. */
+export async function registerPhotoRoutes(api: Api, {db}: RouteContext): Promise<void> {
+  await api.register(multipart, {limits: {fileSize: LIMITS.photoBytes, files: 1, fields: 0}});
+
+  api.put('/me/photo', {config: {rateLimit: RATE_LIMIT}}, async request =>
+    setPhoto(db, request.viewer.userId, await readUpload(request)),
+  );
+
+  api.delete('/me/photo', {config: {rateLimit: RATE_LIMIT}}, ({viewer}) =>
+    setPhoto(db, viewer.userId, null),
+  );
+
+  // An image element sends no token. The random id, given only to schoolmates, is the credential.
+  api.get(
+    '/photos/:id',
+    {config: {access: 'public'}, schema: {params: idParams}},
+    async ({params}, reply) => {
+      const jpeg = await getPhoto(db, params.id);
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=604800, immutable')
+        .send(jpeg);
+    },
+  );
+}
