@@ -1,5 +1,6 @@
 import {object, type InferType} from 'yup';
-import {defineEnum, defineId} from './fields';
+import {defineBoolean, defineEnum, defineId, defineText} from './fields';
+import {TEAM_LIMITS} from './teamLimits';
 
 export type RegistrationStatus = 'pending' | 'approved' | 'rejected' | 'withdrawn';
 
@@ -8,6 +9,7 @@ export interface Registration {
   leagueId: string;
   teamId: string;
   status: RegistrationStatus;
+  divisionId: string | null;
   createdAt: string;
 }
 
@@ -18,5 +20,15 @@ export const createRegistrationSchema = object({
 export type CreateRegistrationRequest = InferType<typeof createRegistrationSchema>;
 
 export const updateRegistrationSchema = object({
-  status: defineEnum('Status', ['approved']).required('Choose a status.'),
+  status: defineEnum('Status', ['approved', 'rejected', 'withdrawn']).required('Choose a status.'),
+  /** With `rejected`: the explanation that the team reads. */
+  reason: defineText('Reason', TEAM_LIMITS.rejectionReasonLength),
+  /** With `withdrawn`: confirms a `gamesRemaining` refusal. */
+  forfeitGames: defineBoolean('Forfeit games'),
 });
+export type UpdateRegistrationRequest = InferType<typeof updateRegistrationSchema>;
+
+export const assignDivisionSchema = object({
+  divisionId: defineId('Division').nullable().defined('Choose a division.'),
+});
+export type AssignDivisionRequest = InferType<typeof assignDivisionSchema>;

@@ -8,8 +8,11 @@ import {registerTeam} from '@pinnie/server/src/registrations/registerTeam';
 import {addSchool} from '@pinnie/server/src/schools/addSchool';
 import {createTeam} from '@pinnie/server/src/teams/createTeam';
 import {answerJoinRequest, createJoinRequest} from '@pinnie/server/src/teams/joinRequests';
+import {updateMember} from '@pinnie/server/src/teams/manageRoster';
 import {getDay} from './relativeDates';
 import {getStudentName} from './studentNames';
+
+const JERSEY_NUMBERS = [10, 4, 7, 22, 1, 15, 9, 33];
 
 export interface DemoTeam {
   id: string;
@@ -45,9 +48,10 @@ export async function createDemoCampus(
   async function addStudent(displayName = getStudentName(generatedNameCount++)): Promise<Viewer> {
     const {id} = await db
       .insertInto('users')
-      .values({schoolId, displayName, email: getEmail(displayName)})
+      .values({schoolId, email: getEmail(displayName)})
       .returning('id')
       .executeTakeFirstOrThrow();
+    await updateUser(db, id, {displayName});
     return {userId: id, schoolId, isAdmin: false};
   }
 
@@ -66,6 +70,9 @@ export async function createDemoCampus(
       const request = await createJoinRequest(db, player, {teamId: id});
       await answerJoinRequest(db, captain, request.id, {status: 'accepted'});
       members.push(player);
+    }
+    for (const [index, {userId}] of members.entries()) {
+      await updateMember(db, captain, {teamId: id, userId}, {jersey: JERSEY_NUMBERS[index]});
     }
     return {id, name: teamName, captain, members};
   }
@@ -102,7 +109,7 @@ export async function createDemoCampus(
   return {db, admin, addStudent, addTeam, openLeague, approveTeam, backdateRegistration};
 }
 
-export function findTeam(teams: DemoTeam[], name: string): DemoTeam {
+export function findTeam<Team extends {name: string}>(teams: Team[], name: string): Team {
   const team = teams.find(candidate => candidate.name === name);
   if (!team) {
     throw new Error(`The demo has no team named ${name}.`);

@@ -2,6 +2,7 @@ import type {LeagueEntry} from '@pinnie/contract/teams';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import {ROW_COUNT} from '../db/expressions';
+import type {Viewer} from '../http/viewer';
 import {IS_ON_LEAGUE_ROSTER} from '../leagues/leagueRoster';
 import {getRegistrationWindow} from '../leagues/registrationWindow';
 
@@ -76,4 +77,18 @@ export async function listEntries(db: Database, filter: EntryFilter): Promise<Le
       return {...entry, registrationWindow, isForming};
     })
     .filter(entry => entry.isForming || entry.registrationId !== null);
+}
+
+export async function findEntry(
+  db: Database,
+  teamId: string,
+  leagueId: string,
+): Promise<LeagueEntry | undefined> {
+  const entries = await listEntries(db, {teamIds: [teamId]});
+  return entries.find(entry => entry.leagueId === leagueId);
+}
+
+/** Draft leagues are visible only to admins. */
+export function filterVisibleEntries(entries: LeagueEntry[], {isAdmin}: Viewer): LeagueEntry[] {
+  return entries.filter(entry => isAdmin || entry.leagueStatus !== 'draft');
 }

@@ -5,7 +5,7 @@ import {NOW} from '../db/expressions';
 import type {Viewer} from '../http/viewer';
 import {publishChange} from '../realtime/events';
 import {listEntries} from './leagueEntries';
-import {listMembers} from './queries';
+import {buildMembershipUpdate, listMembers} from './members';
 import {publishApprovedTeamsChange, publishTeamChange, queueTeamNotifications} from './teamEvents';
 
 /** A registration with games stays approved, because only an admin can forfeit those games. */
@@ -47,13 +47,7 @@ export async function promoteToCaptain(
   team: Row<'teams'>,
   userId: string,
 ): Promise<void> {
-  await trx
-    .updateTable('teamMembers')
-    .set({role: 'captain'})
-    .where('teamId', '=', team.id)
-    .where('userId', '=', userId)
-    .where('leftAt', 'is', null)
-    .execute();
+  await buildMembershipUpdate(trx, team.id, userId).set({role: 'captain'}).execute();
   await queueTeamNotifications(trx, team, [
     {text: `You're now a captain of ${team.name}.`, audience: {userIds: [userId]}},
   ]);
@@ -65,14 +59,9 @@ export async function endMembership(
   team: Row<'teams'>,
   userId: string,
 ): Promise<void> {
-  await trx
-    .updateTable('teamMembers')
-    // `now()` is the start of the transaction, which precedes the wait for the school lock.
-    .set({leftAt: sql`clock_timestamp()`})
-    .where('userId', '=', userId)
-    .where('teamId', '=', team.id)
-    .where('leftAt', 'is', null)
-    .execute();
+  // `now()` is the start of the transaction, which precedes the wait for the school lock.
+  const leftAt = sql<string>`clock_timestamp()`;
+  await buildMembershipUpdate(trx, team.id, userId).set({leftAt}).execute();
   await publishTeamChange(trx, team, [userId]);
 
   const members = await listMembers(trx, team.id);

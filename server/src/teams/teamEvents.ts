@@ -4,10 +4,13 @@ import {queueNotifications} from '../notifications/queueNotifications';
 import type {NotificationDraft} from '../notifications/recipients';
 import {publishChange} from '../realtime/events';
 import {listEntries} from './leagueEntries';
-import {listMembers} from './queries';
+import {listMembers} from './members';
 
 type TeamReference = Pick<Row<'teams'>, 'id' | 'name' | 'schoolId'>;
-type TeamNotification = Pick<NotificationDraft, 'text' | 'audience' | 'namedUserId' | 'leagueId'>;
+export type TeamNotification = Pick<
+  NotificationDraft,
+  'text' | 'audience' | 'namedUserId' | 'leagueId'
+>;
 
 /** Queues `team` notifications that open the team. */
 export function queueTeamNotifications(

@@ -4,12 +4,14 @@ export default /* sql */ `
     school_id uuid not null references schools,
     name text not null,
     open_to_requests boolean not null default true,
+    join_code uuid not null unique default gen_random_uuid(),
     forming_league_id uuid references leagues on delete set null,
     created_by uuid references users on delete set null,
     created_at timestamptz not null default now(),
     deleted_at timestamptz
   );
   create index on teams (forming_league_id);
+  create index on teams (created_by);
 
   create table team_members (
     id uuid primary key default gen_random_uuid(),
@@ -28,6 +30,7 @@ export default /* sql */ `
     id uuid primary key default gen_random_uuid(),
     team_id uuid not null references teams on delete cascade,
     user_id uuid not null references users on delete cascade,
+    sender_id uuid references users on delete set null,
     direction text not null check (direction in ('request', 'invite')),
     status text not null default 'pending'
       check (status in ('pending', 'accepted', 'declined', 'cancelled')),
@@ -35,6 +38,7 @@ export default /* sql */ `
   );
   create unique index on join_requests (team_id, user_id) where status = 'pending';
   create index on join_requests (user_id);
+  create index on join_requests (sender_id, created_at);
 
   create table registrations (
     id uuid primary key default gen_random_uuid(),
@@ -44,6 +48,7 @@ export default /* sql */ `
       check (status in ('pending', 'approved', 'rejected', 'withdrawn')),
     division_id uuid references divisions on delete set null,
     seed integer check (seed >= 1),
+    rejection_reason text,
     created_at timestamptz not null default now(),
     unique (league_id, team_id)
   );

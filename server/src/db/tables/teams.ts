@@ -8,6 +8,7 @@ export interface TeamTables {
     schoolId: string;
     name: string;
     openToRequests: Generated<boolean>;
+    joinCode: Generated<string>;
     formingLeagueId: string | null;
     createdBy: string | null;
     createdAt: Generated<string>;
@@ -27,6 +28,7 @@ export interface TeamTables {
     id: Generated<string>;
     teamId: string;
     userId: string;
+    senderId: string | null;
     direction: JoinRequest['direction'];
     status: Generated<JoinRequest['status']>;
     createdAt: Generated<string>;
@@ -38,6 +40,7 @@ export interface TeamTables {
     status: Generated<RegistrationStatus>;
     divisionId: string | null;
     seed: number | null;
+    rejectionReason: string | null;
     createdAt: Generated<string>;
   };
   freeAgentPosts: {

@@ -1,0 +1,22 @@
+import type {Database} from '../db/database';
+
+/** Selects one row for each current member of each approved team. */
+export function selectApprovedMemberships(db: Database) {
+  return db
+    .selectFrom('teamMembers')
+    .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
+    .innerJoin('registrations', 'registrations.teamId', 'teams.id')
+    .select(['userId', 'leagueId', 'teams.id as teamId', 'teams.name as teamName'])
+    .where('leftAt', 'is', null)
+    .where('registrations.status', '=', 'approved');
+}
+
+/** Finds the approved team that `userId` is on in one of `leagueIds`. */
+export function findApprovedMembership(db: Database, userId: string, leagueIds: string[]) {
+  return selectApprovedMemberships(db)
+    .innerJoin('leagues', 'leagues.id', 'registrations.leagueId')
+    .select('leagues.name as leagueName')
+    .where('userId', '=', userId)
+    .where('leagueId', '=', eb => eb.fn.any(eb.val(leagueIds)))
+    .executeTakeFirst();
+}
