@@ -1,6 +1,9 @@
 import type {Game} from '@pinnie/contract/games';
 import {listTeamIds} from '@pinnie/contract/outcomes';
 import type {Resource} from '@pinnie/contract/resources';
+import {shallowEqual} from 'react-redux';
+import {useStoreSelector} from '../redux/hooks';
+import type {StoreState} from '../redux/store';
 import {api} from './api';
 
 /** Lists everything that becomes stale when a game changes. */
@@ -28,28 +31,56 @@ export function listSavedGameResources(game: Game | undefined): Resource[] {
     : [];
 }
 
-export const {useGetGameQuery, useListLeagueGamesQuery, useListOwnGamesQuery} = api.injectEndpoints(
-  {
-    endpoints: build => ({
-      getGame: build.query<Game, string>({
-        query: gameId => `/games/${gameId}`,
-        providesTags: (_game, _error, id) => [{type: 'Game', id}],
-        extraOptions: {persist: true},
-      }),
-      listLeagueGames: build.query<Game[], string>({
-        query: leagueId => `/leagues/${leagueId}/games`,
-        providesTags: (_games, _error, id) => [{type: 'LeagueGames', id}],
-        extraOptions: {persist: true},
-      }),
-      /** Takes the user's `teamIds`, so that other teams' games cause no refetch. */
-      listOwnGames: build.query<Game[], string[]>({
-        query: () => '/me/games',
-        providesTags: (_games, _error, teamIds) => [
-          'Me',
-          ...teamIds.map((id): Resource => ({type: 'Team', id})),
-        ],
-        extraOptions: {persist: true},
-      }),
+const gamesApi = api.injectEndpoints({
+  endpoints: build => ({
+    getGame: build.query<Game, string>({
+      query: gameId => `/games/${gameId}`,
+      providesTags: (_game, _error, id) => [{type: 'Game', id}],
+      extraOptions: {persist: true},
     }),
-  },
-);
+    listLeagueGames: build.query<Game[], string>({
+      query: leagueId => `/leagues/${leagueId}/games`,
+      providesTags: (_games, _error, id) => [{type: 'LeagueGames', id}],
+      extraOptions: {persist: true},
+    }),
+    /** Takes the user's `teamIds`, so that other teams' games cause no refetch. */
+    listOwnGames: build.query<Game[], string[]>({
+      query: () => '/me/games',
+      providesTags: (_games, _error, teamIds) => [
+        'Me',
+        ...teamIds.map((id): Resource => ({type: 'Team', id})),
+      ],
+      extraOptions: {persist: true},
+    }),
+  }),
+});
+
+export const {useGetGameQuery, useListLeagueGamesQuery, useListOwnGamesQuery} = gamesApi;
+
+function selectListedGame(state: StoreState, gameId: string) {
+  const {endpoints, util} = gamesApi;
+  const schedules = [
+    ...util
+      .selectCachedArgsForQuery(state, 'listLeagueGames')
+      .map(leagueId => endpoints.listLeagueGames.select(leagueId)(state)),
+    ...util
+      .selectCachedArgsForQuery(state, 'listOwnGames')
+      .map(teamIds => endpoints.listOwnGames.select(teamIds)(state)),
+  ];
+  return schedules
+    .map(({data, fulfilledTimeStamp}) => ({
+      data: data?.find(game => game.id === gameId),
+      fulfilledTimeStamp,
+    }))
+    .find(listed => listed.data);
+}
+
+/** Like `useGetGameQuery`, but until that has data it uses the copy in a loaded schedule. */
+export function useGameOrListedCopy(gameId: string) {
+  const query = useGetGameQuery(gameId);
+  const listed = useStoreSelector(
+    state => (query.data ? undefined : selectListedGame(state, gameId)),
+    shallowEqual,
+  );
+  return {...query, ...listed};
+}

@@ -45,7 +45,7 @@ export const darkPalette: Palette = {
   primaryTint: '#14334B',
   background: '#0C151E',
   card: '#172430',
-  raised: '#2D4154',
+  raised: '#2A3D4F',
   line: '#283949',
   track: '#1F2F3E',
   outline: '#6B7D8E',
@@ -79,15 +79,15 @@ const IDENTITY_COLORS = [
   '#6741E0',
   '#0F7482',
   '#B5420E',
-  '#3A5BD9',
+  '#C2185B',
   '#1B7F4B',
-  '#A6246C',
+  '#7A2E4F',
   '#8A5A00',
   '#55626E',
   '#B3261E',
   '#8438A8',
   '#4F7413',
-  '#1F4E8C',
+  '#3A5BD9',
 ] as const;
 
 /** Derives a stable color for a crest, an avatar or a sport from its id. */

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(palette => ({
     borderWidth: 1,
     borderRadius: RADIUS.card,
     borderColor: palette.line,
-    backgroundColor: palette.card,
+    backgroundColor: palette.raised,
     boxShadow: `0 8px 24px -8px ${palette.backdrop}`,
   },
 }));

@@ -86,7 +86,7 @@ export function BoxScoreForm({game, boxScore}: {game: Game; boxScore: BoxScore})
         )}
       </ListCard>
       <Text variant="caption" color="muted" align="center">
-        Leave a player blank if they didn’t play. Only final games count toward season stats.
+        Leave a player blank if they didn't play. Only final games count toward season stats.
       </Text>
     </Form>
   );

@@ -7,7 +7,7 @@ import {Footer} from '../../components/screen/Footer';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {useCurrentUser} from '../../repositories/currentUser';
-import {useGetGameQuery} from '../../repositories/games';
+import {useGameOrListedCopy} from '../../repositories/games';
 import {joinCaption} from '../../utils/text';
 import {BoxScoreSection} from './BoxScoreSection';
 import {GameFacts} from './GameFacts';
@@ -31,7 +31,7 @@ function ScoreFooter({game}: {game: Game}) {
 
 export default function GameScene({route: {params}}: StaticScreenProps<{gameId: string}>) {
   const {isAdmin} = useCurrentUser();
-  const query = useGetGameQuery(params.gameId);
+  const query = useGameOrListedCopy(params.gameId);
   return (
     <Screen
       title="Game"

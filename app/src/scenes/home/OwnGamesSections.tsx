@@ -46,7 +46,7 @@ export function UpcomingGamesSection({games}: {games: Game[]}) {
         <ListCard>
           <ListRow
             title="Nothing scheduled"
-            caption="We’ll tell you when your next game is posted."
+            caption="We'll tell you when your next game is posted."
           />
         </ListCard>
       )}

@@ -32,7 +32,7 @@ function HeadToHeadGames({leagueId, tiedTeams}: {leagueId: string; tiedTeams: St
           meetings.map(game => <GameCard key={game.id} game={game} showsDay />)
         ) : (
           <Card>
-            <Text color="muted">These teams haven’t played each other yet.</Text>
+            <Text color="muted">These teams haven't played each other yet.</Text>
           </Card>
         );
       }}

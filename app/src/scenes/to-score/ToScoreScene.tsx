@@ -8,7 +8,7 @@ import {useListGamesToScoreQuery} from '../../repositories/results';
 
 export default function ToScoreScene() {
   return (
-    <Screen title="To score" subtitle="Today’s and overdue games, by venue">
+    <Screen title="To score" subtitle="Today's and overdue games, by venue">
       <QueryView query={useListGamesToScoreQuery()}>
         {games => (
           <ListBody

@@ -17,6 +17,7 @@ export default /* sql */ `
   );
   create index on notifications (id) where not is_pushed;
   create index on notifications (game_id) where game_id is not null;
+  create index on notifications (announcement_id) where announcement_id is not null;
   create index on notifications (batch_id) where batch_id is not null;
   create index on notifications (named_user_id) where named_user_id is not null;
 

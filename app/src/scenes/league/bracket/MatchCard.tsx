@@ -15,7 +15,7 @@ import {useNow} from '../../../utils/useNow';
 import {getMatchCenter, MATCH_SIZE} from './geometry';
 
 // A longer name is set smaller, on two lines.
-const MAX_SINGLE_LINE_NAME = 13;
+const MAX_SINGLE_LINE_NAME = 16;
 
 interface MatchCardProps {
   game: Game;
@@ -105,6 +105,6 @@ const useStyles = createThemedStyles(palette => ({
   },
   ownCard: {borderColor: palette.primary},
   seed: {minWidth: 12},
-  longName: {fontSize: 11, lineHeight: 13},
+  longName: {fontSize: 12, lineHeight: 13},
   footer: {height: 24, marginTop: 2, borderTopWidth: 1, borderColor: palette.line},
 }));

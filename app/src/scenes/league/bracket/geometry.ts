@@ -10,9 +10,9 @@ export interface Size {
   height: number;
 }
 
-export const MATCH_SIZE: Size = {width: 168, height: 92};
+export const MATCH_SIZE: Size = {width: 196, height: 92};
 export const COLUMN_GAP = 24;
-const ROW_GAP = 16;
+const ROW_GAP = 20;
 const MARGIN = 12;
 const HEADING_HEIGHT = 44;
 
