@@ -1,8 +1,10 @@
-import {seedBracket} from '@pinnie/server/src/brackets/seedBracket';
+import {getBracket} from '@pinnie/server/src/brackets/getBracket';
 import type {Viewer} from '@pinnie/server/src/http/viewer';
 import {updateLeague} from '@pinnie/server/src/leagues/updateLeague';
+import {createPlayoffs} from '@pinnie/server/src/scheduling/createPlayoffs';
+import {getPlayoffField} from '@pinnie/server/src/scheduling/playoffField';
 import {postGame} from '@pinnie/server/src/scheduling/postGame';
-import {getStandings} from '@pinnie/server/src/standings/getStandings';
+import {updateGame} from '@pinnie/server/src/scheduling/updateGame';
 import type {DemoCampus, DemoTeam} from './demoCampus';
 import {playGame, type StatTotals} from './playGame';
 import {getStartTime} from './relativeDates';
@@ -66,31 +68,17 @@ async function seedFinishedSeason(campus: DemoCampus, knownMembers: Viewer[]) {
 export async function seedFlagFootball(campus: DemoCampus, knownMembers: Viewer[]) {
   const {db, admin} = campus;
   const {leagueId, teams} = await seedFinishedSeason(campus, knownMembers);
-  const {id: playoffsId} = await campus.openLeague({
+  const field = await getPlayoffField(db, admin, leagueId);
+  const {id: playoffsId} = await createPlayoffs(db, admin, leagueId, {
     name: 'Flag Football Playoffs',
-    sport: 'Flag football',
-    type: 'tournament',
-    maxTeams: 6,
+    teamIds: field.teams.map(team => team.teamId),
   });
-  for (const team of teams) {
-    await campus.approveTeam(playoffsId, team);
-  }
-  const standings = await getStandings(db, admin, leagueId);
-  const {games} = await seedBracket(
-    db,
-    admin,
-    playoffsId,
-    standings.map(row => row.teamId),
-  );
   await campus.backdateRegistration(playoffsId, -10);
 
+  const {games} = await getBracket(db, admin, playoffsId);
   for (const [index, game] of games.entries()) {
     const startsAt = getStartTime((game.round ?? 1) * 5 - 8, 14 + (index % 2));
-    await db
-      .updateTable('games')
-      .set({startsAt, venue: 'South Turf'})
-      .where('id', '=', game.id)
-      .execute();
+    await updateGame(db, admin, game.id, {startsAt, venue: 'South Turf'});
     if (game.round === 1) {
       await playGame(campus, game, [13 + index * 14, 20], teams, getFootballTotals);
     }

@@ -1,6 +1,9 @@
+import {describeMatchup} from '@pinnie/contract/outcomes';
+import type {UpdateGameRequest} from '@pinnie/contract/scheduling';
 import type {Viewer} from '@pinnie/server/src/http/viewer';
 import {updateLeague} from '@pinnie/server/src/leagues/updateLeague';
 import {postGame} from '@pinnie/server/src/scheduling/postGame';
+import {updateGame} from '@pinnie/server/src/scheduling/updateGame';
 import {findTeam, type DemoCampus, type DemoTeam} from './demoCampus';
 import {playGame, type StatTotals} from './playGame';
 import {getStartTime} from './relativeDates';
@@ -20,7 +23,7 @@ const ROUNDS: Fixture[][] = [
     ['Quad Squad', 'Net Results', [3, 2]],
     ['Extra Credit', 'Night Owls', [2, 1]],
     ['Lab Rats', 'Pop Quiz', [5, 1]],
-    ['Undeclared', 'Office Hours', [2, 2]],
+    ['Undeclared', 'Office Hours'],
   ],
   [
     ['Net Results', 'Extra Credit', [2, 2]],
@@ -55,6 +58,14 @@ const ROUNDS: Fixture[][] = [
 ];
 const TONIGHT_ROUND = 6;
 
+const CHANGES_BY_MATCHUP: Record<string, UpdateGameRequest> = {
+  'Undeclared vs Office Hours': {status: 'cancelled', reason: 'Rained out'},
+  'Lab Rats vs Net Results': {
+    startsAt: getStartTime(7, 20),
+    reason: 'Lab Rats have an evening midterm',
+  },
+};
+
 const getSoccerTotals: StatTotals = goals => ({goals, assists: Math.max(0, goals - 1), saves: 3});
 
 /** A league in mid-season. `knownMembers` play for Net Results. */
@@ -87,6 +98,10 @@ export async function seedSoccerLeague(campus: DemoCampus, knownMembers: Viewer[
       });
       if (score) {
         await playGame(campus, game, score, teams, getSoccerTotals);
+      }
+      const change = CHANGES_BY_MATCHUP[describeMatchup(game)];
+      if (change) {
+        await updateGame(db, admin, game.id, change);
       }
     }
   }

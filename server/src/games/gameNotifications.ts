@@ -1,7 +1,16 @@
 import type {Game} from '@pinnie/contract/games';
 import type {NotificationKind} from '@pinnie/contract/notifications';
-import {describeMatchup, listTeamIds} from '@pinnie/contract/outcomes';
+import {describeMatchup, describeOutcome, listTeamIds} from '@pinnie/contract/outcomes';
 import type {NotificationDraft} from '../notifications/recipients';
+
+/** `scheduled`: a bracket game received its first time or venue. */
+export type ScheduleChangeKind = 'scheduled' | 'moved' | 'rescheduled' | 'cancelled';
+
+const CHANGE_PREFIXES = {scheduled: 'Scheduled', moved: 'Moved', rescheduled: 'Rescheduled'};
+
+function describeMatchupAndVenue(game: Game): string {
+  return game.venue ? `${describeMatchup(game)} at ${game.venue}` : describeMatchup(game);
+}
 
 /** Drafts a notification about `game` for the members of `teamIds`, by default both its teams. */
 export function draftGameNotification(
@@ -23,11 +32,23 @@ export function draftGameNotification(
 
 export function draftPostedNotification(game: Game, teamIds?: string[]): NotificationDraft {
   const round = game.bracketLabel ? ` in the ${game.roundName?.toLowerCase()}` : '';
-  const venue = game.venue ? ` at ${game.venue}` : '';
   return draftGameNotification(
     game,
     'posted',
-    `New game${round}: ${describeMatchup(game)}${venue}`,
+    `New game${round}: ${describeMatchupAndVenue(game)}`,
     teamIds,
+  );
+}
+
+/** The text omits the time, which travels as `startsAt` and is shown in the device's zone. */
+export function draftMovedNotification(game: Game, change: ScheduleChangeKind): NotificationDraft {
+  const text =
+    change === 'cancelled'
+      ? describeOutcome(game)
+      : `${CHANGE_PREFIXES[change]}: ${describeMatchupAndVenue(game)}`;
+  return draftGameNotification(
+    game,
+    'moved',
+    game.changeReason ? `${text} (${game.changeReason})` : text,
   );
 }
