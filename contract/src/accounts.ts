@@ -57,11 +57,6 @@ export interface SsoRequest {
 
 export type SignInMethod = {method: 'code'} | ({method: 'sso'} & SsoRequest);
 
-/** The app path to which single sign-on returns, with `?code=` or `?error=`. */
-export const SSO_RETURN_PATH = 'sign-in';
-
-export type SsoErrorCode = 'denied' | 'expired' | 'emailRejected' | 'providerFailed';
-
 export interface SignInResult {
   token: string;
   user: User;

@@ -1,27 +1,44 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect} from 'react';
 import {AppState} from 'react-native';
-import {useUpdateCurrentUserMutation} from '../repositories/currentUser';
-import type {PushPermission} from './devicePushGateway';
+import {useStoreDispatch, useStoreSelector} from '../redux/hooks';
+import {pushPermissionRead} from '../redux/sessionSlice';
+import {useCurrentUser, useUpdateCurrentUserMutation} from '../repositories/currentUser';
 import {useServices} from './services';
 
-/** `permission` is null until it is read, and is read again on return from the system settings. */
+/** `permission` is null until `usePushRegistration` has read it. */
 export function usePushPermission() {
   const {pushGateway} = useServices();
+  const dispatch = useStoreDispatch();
+  const permission = useStoreSelector(state => state.session.pushPermission);
+
+  const readPermission = useCallback(async () => {
+    dispatch(pushPermissionRead(await pushGateway.getPermission()));
+  }, [dispatch, pushGateway]);
+
+  async function requestPermission() {
+    await pushGateway.register();
+    await readPermission();
+  }
+
+  return {permission, readPermission, requestPermission};
+}
+
+/** Tracks the permission, which can change in the system settings, and saves the token once granted. */
+export function usePushRegistration(): void {
+  const {pushGateway} = useServices();
+  const {permission, readPermission} = usePushPermission();
+  const hasPushToken = useCurrentUser().pushToken !== null;
   const [updateCurrentUser] = useUpdateCurrentUserMutation();
-  const [permission, setPermission] = useState<PushPermission | null>(null);
 
   useEffect(() => {
-    const readPermission = () => pushGateway.getPermission().then(setPermission);
     readPermission();
     const subscription = AppState.addEventListener('change', readPermission);
     return () => subscription.remove();
-  }, [pushGateway]);
+  }, [readPermission]);
 
-  async function requestPermission() {
-    const pushToken = await pushGateway.register();
-    setPermission(await pushGateway.getPermission());
-    await updateCurrentUser({pushToken}).unwrap();
-  }
-
-  return {permission, requestPermission};
+  useEffect(() => {
+    if (permission === 'granted' && !hasPushToken) {
+      pushGateway.register().then(pushToken => updateCurrentUser({pushToken}));
+    }
+  }, [hasPushToken, permission, pushGateway, updateCurrentUser]);
 }

@@ -5,6 +5,7 @@ import {QueryView} from '../components/screen/QueryView';
 import {restoreSession} from '../managers/session';
 import {useLiveUpdates} from '../managers/useLiveUpdates';
 import {useNotificationDelivery} from '../managers/useNotificationDelivery';
+import {usePushRegistration} from '../managers/usePushPermission';
 import {useStoreDispatch, useStoreSelector} from '../redux/hooks';
 import {CurrentUserContext, useGetCurrentUserQuery} from '../repositories/currentUser';
 import {RootNavigator} from './RootNavigator';
@@ -15,6 +16,7 @@ const WelcomeScene = lazy(() => import('../scenes/welcome/WelcomeScene'));
 function MemberApp({token}: {token: string}) {
   useLiveUpdates(token);
   useNotificationDelivery();
+  usePushRegistration();
   return <RootNavigator />;
 }
 

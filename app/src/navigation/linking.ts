@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
-import {createURL, getLinkingURL} from 'expo-linking';
+import {createURL} from 'expo-linking';
+import {getPendingLink} from '../managers/pendingLink';
 import {stackRoutes} from './stackRoutes';
 import {tabRoutes} from './tabRoutes';
 
@@ -10,8 +11,7 @@ function mapToPaths(routes: Record<string, {path: string}>) {
 export function createLinking(webAppUrl: string): LinkingOptions<ReactNavigation.RootParamList> {
   return {
     prefixes: [createURL('/'), webAppUrl],
-    // Unlike the launch URL, the latest URL includes a link that was opened during sign-in.
-    getInitialURL: getLinkingURL,
+    getInitialURL: getPendingLink,
     config: {
       initialRouteName: 'Tabs',
       screens: {Tabs: {screens: mapToPaths(tabRoutes)}, ...mapToPaths(stackRoutes)},

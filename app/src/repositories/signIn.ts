@@ -3,18 +3,23 @@ import type {
   School,
   SignInMethod,
   SignInResult,
+  StartSignInRequest,
 } from '@pinnie/contract/accounts';
 import {api} from './api';
 
-export const {useStartSignInMutation, useCreateSessionMutation, useListSchoolsQuery} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      startSignIn: build.mutation<SignInMethod, {email: string}>({
-        query: data => ({method: 'POST', url: '/auth/start', data}),
-      }),
-      createSession: build.mutation<SignInResult, CreateSessionRequest>({
-        query: data => ({method: 'POST', url: '/auth/session', data}),
-      }),
-      listSchools: build.query<School[], void>({query: () => '/schools', providesTags: ['Me']}),
+export const signInApi = api.injectEndpoints({
+  endpoints: build => ({
+    startSignIn: build.mutation<SignInMethod, StartSignInRequest>({
+      query: data => ({method: 'POST', url: '/auth/start', data}),
     }),
-  });
+    createSession: build.mutation<SignInResult, CreateSessionRequest>({
+      query: data => ({method: 'POST', url: '/auth/session', data}),
+    }),
+    deleteSession: build.mutation<void, void>({
+      query: () => ({method: 'DELETE', url: '/auth/session'}),
+    }),
+    listSchools: build.query<School[], void>({query: () => '/schools'}),
+  }),
+});
+
+export const {useStartSignInMutation, useCreateSessionMutation, useListSchoolsQuery} = signInApi;

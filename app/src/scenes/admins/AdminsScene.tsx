@@ -1,5 +1,97 @@
+import accountPlusOutline from '@iconify-icons/mdi/account-plus-outline';
+import type {Schoolmate} from '@pinnie/contract/accounts';
+import {useNavigation} from '@react-navigation/native';
+import {Avatar} from '../../components/Avatar';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
+import {useSave} from '../../components/forms/useSave';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {showSuccessToast} from '../../components/overlays/toasts';
+import {ScrollBody} from '../../components/screen/Body';
+import {Footer} from '../../components/screen/Footer';
+import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
+import {useListAdminsQuery, useRemoveAdminMutation} from '../../repositories/admins';
+import {useCurrentUser} from '../../repositories/currentUser';
+
+function AdminRow({admin}: {admin: Required<Schoolmate>}) {
+  const isSelf = useCurrentUser().id === admin.id;
+  const name = admin.displayName || admin.email;
+  const confirm = useConfirm();
+  const [removeAdmin] = useRemoveAdminMutation();
+  const [saveRemoval, isRemoving] = useSave(async () => {
+    await removeAdmin(admin.id).unwrap();
+    showSuccessToast(`${name} is no longer an admin.`);
+  });
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: `Remove ${name} as an admin?`,
+      message: 'They lose the admin console right away, and keep their account and teams.',
+      confirmLabel: 'Remove admin',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveRemoval();
+    }
+  }
+
+  return (
+    <ListRow
+      title={name}
+      caption={admin.displayName ? admin.email : "Hasn't signed in yet"}
+      leading={<Avatar userId={admin.id} name={name} photoUrl={admin.photoUrl} />}
+      actions={
+        isSelf ? (
+          <Badge label="You" />
+        ) : (
+          <Button
+            writes
+            label="Remove"
+            aria-label={`Remove ${name}`}
+            variant="link"
+            size="small"
+            isBusy={isRemoving}
+            onPress={confirmRemoval}
+          />
+        )
+      }
+    />
+  );
+}
 
 export default function AdminsScene() {
-  return <Screen title="Admins" />;
+  const navigation = useNavigation();
+  const {schoolName} = useCurrentUser();
+  return (
+    <Screen title="Admins" subtitle={schoolName}>
+      <QueryView query={useListAdminsQuery()}>
+        {admins => (
+          <>
+            <ScrollBody>
+              <ListCard>
+                {admins.map(admin => (
+                  <AdminRow key={admin.id} admin={admin} />
+                ))}
+              </ListCard>
+              {admins.length === 1 && (
+                <Notice message="You're the only admin. Appoint another so the season keeps running when you're away." />
+              )}
+            </ScrollBody>
+            <Footer>
+              <Button
+                writes
+                label="Appoint an admin"
+                icon={accountPlusOutline}
+                onPress={() => navigation.navigate('AppointAdmin')}
+              />
+            </Footer>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -6,14 +6,21 @@ import {SignInExtrasContext} from './SignInExtrasContext';
 
 export default function SignInScene() {
   const {SignInExtras} = use(SignInExtrasContext);
-  const [codeEmail, setCodeEmail] = useState<string | null>(null);
-  return codeEmail ? (
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeStep(recipient: string) {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  }
+
+  return isCodeSent ? (
     <EntryScreen title="Check your email">
-      <CodeStep email={codeEmail} onBack={() => setCodeEmail(null)} />
+      <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
     </EntryScreen>
   ) : (
     <EntryScreen title="Sign in">
-      <EmailStep onCodeSent={setCodeEmail} />
+      <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
       {SignInExtras && <SignInExtras />}
     </EntryScreen>
   );

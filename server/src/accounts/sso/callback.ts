@@ -1,4 +1,5 @@
-import {emailSchema, type SsoErrorCode} from '@pinnie/contract/accounts';
+import {emailSchema} from '@pinnie/contract/accounts';
+import type {SsoErrorCode} from '@pinnie/contract/ssoReturn';
 import type {Database, Row} from '../../db/database';
 import {getEmailDomain} from '../../schools/domains';
 import type {OidcProvider} from '../../schools/oidcProviders';

@@ -1,4 +1,4 @@
-import {SSO_RETURN_PATH} from '@pinnie/contract/accounts';
+import {SSO_RETURN_PATH} from '@pinnie/contract/ssoReturn';
 import {BadRequestError} from '../../http/errors';
 import type {ServerSettings} from '../../settings';
 

@@ -1,0 +1,15 @@
+import bellOffOutline from '@iconify-icons/mdi/bell-off-outline';
+import {openSettings} from 'expo-linking';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+
+export function PushDeniedBanner() {
+  return (
+    <Notice
+      tone="warning"
+      icon={bellOffOutline}
+      message="Notifications are turned off for Pinnie on this device."
+      action={<Button label="Open settings" size="small" onPress={openSettings} />}
+    />
+  );
+}
