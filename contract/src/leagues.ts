@@ -56,6 +56,7 @@ export interface LeagueProgress {
   /** Scheduled and live games. */
   remainingGameCount: number;
   cancelledGameCount: number;
+  playoffCount: number;
 }
 
 /** The registrations of one unfinished league that wait for an admin. */

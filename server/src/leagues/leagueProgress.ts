@@ -35,6 +35,11 @@ export function getLeagueProgress(
       games.as('gameCount'),
       games.where('status', 'in', ['scheduled', 'live']).as('remainingGameCount'),
       games.where('status', '=', 'cancelled').as('cancelledGameCount'),
+      db
+        .selectFrom('leagues')
+        .select(count)
+        .where('parentLeagueId', '=', leagueId)
+        .as('playoffCount'),
     ])
     .where('leagues.id', '=', leagueId)
     .where(isLeagueVisible(scope))

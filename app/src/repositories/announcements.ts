@@ -1,0 +1,83 @@
+import type {
+  Announcement,
+  CreateAnnouncementRequest,
+  UpdateAnnouncementRequest,
+} from '@pinnie/contract/announcements';
+import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
+import type {Resource} from '@pinnie/contract/resources';
+import {api} from './api';
+
+/** Without `leagueId`, the announcements of all the user's leagues. */
+export interface AnnouncementFilter {
+  leagueId?: string;
+}
+
+function getListPath({leagueId}: AnnouncementFilter): string {
+  return leagueId ? `/leagues/${leagueId}/announcements` : '/announcements';
+}
+
+function listResources({leagueId}: AnnouncementFilter): Resource[] {
+  // The user's leagues change exactly when their channels do.
+  return leagueId
+    ? [{type: 'Announcements', id: leagueId}]
+    : [{type: 'Announcements'}, {type: 'Channels'}];
+}
+
+/** Returns the `before` of the page that follows `page`, or undefined after the last page. */
+export function getNextCursor(page: Announcement[]): string | undefined {
+  return page[CONSOLE_LIMITS.announcementsPerPage - 1]?.id;
+}
+
+export const {
+  useListLatestAnnouncementsQuery,
+  useListOlderAnnouncementsInfiniteQuery,
+  useGetAnnouncementQuery,
+  usePostAnnouncementMutation,
+  useUpdateAnnouncementMutation,
+  useDeleteAnnouncementMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    /** The first page, which is the only one kept for offline use. */
+    listLatestAnnouncements: build.query<Announcement[], AnnouncementFilter>({
+      query: getListPath,
+      providesTags: (_page, _error, filter) => listResources(filter),
+      extraOptions: {persist: true},
+    }),
+    listOlderAnnouncements: build.infiniteQuery<
+      Announcement[],
+      AnnouncementFilter & {before: string},
+      string | null
+    >({
+      query: ({queryArg, pageParam}) => ({
+        url: getListPath(queryArg),
+        params: {before: pageParam ?? queryArg.before},
+      }),
+      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: getNextCursor},
+      providesTags: (_pages, _error, filter) => listResources(filter),
+    }),
+    getAnnouncement: build.query<Announcement, string>({
+      query: announcementId => `/announcements/${announcementId}`,
+      providesTags: announcement => [{type: 'Announcements', id: announcement?.leagueId}],
+      extraOptions: {persist: true},
+    }),
+    postAnnouncement: build.mutation<Announcement, CreateAnnouncementRequest & {leagueId: string}>({
+      query: ({leagueId, ...data}) => ({method: 'POST', url: getListPath({leagueId}), data}),
+      invalidatesTags: ['Announcements'],
+    }),
+    updateAnnouncement: build.mutation<
+      Announcement,
+      UpdateAnnouncementRequest & {announcementId: string}
+    >({
+      query: ({announcementId, ...data}) => ({
+        method: 'PATCH',
+        url: `/announcements/${announcementId}`,
+        data,
+      }),
+      invalidatesTags: ['Announcements'],
+    }),
+    deleteAnnouncement: build.mutation<void, string>({
+      query: announcementId => ({method: 'DELETE', url: `/announcements/${announcementId}`}),
+      invalidatesTags: ['Announcements'],
+    }),
+  }),
+});

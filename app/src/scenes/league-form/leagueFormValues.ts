@@ -1,0 +1,69 @@
+import {
+  getDefaultSeason,
+  LEAGUE_DEFAULTS,
+  type CreateLeagueRequest,
+  type League,
+  type UpdateLeagueRequest,
+} from '@pinnie/contract/leagues';
+import {omitBy, pick} from 'es-toolkit/object';
+import {isEqual} from 'es-toolkit/predicate';
+import moment from 'moment';
+import {getLocalDay} from '../../utils/time';
+
+const DEFAULT_REGISTRATION_DAYS = 14;
+
+export function getStoredValues(league: League): CreateLeagueRequest {
+  return pick(league, [
+    'name',
+    'sport',
+    'type',
+    'season',
+    'regOpens',
+    'regCloses',
+    'rosterMin',
+    'rosterMax',
+    'maxTeams',
+    'pointsWin',
+    'pointsTie',
+    'pointsLoss',
+    'gameMinutes',
+    'divisions',
+  ]);
+}
+
+/** The values of a new league: the defaults or, with `source`, that league's settings. */
+export function getNewLeagueValues(source: League | undefined): CreateLeagueRequest {
+  const regCloses = getLocalDay(moment().add(DEFAULT_REGISTRATION_DAYS, 'days'));
+  const period = {
+    status: 'registration',
+    season: getDefaultSeason(regCloses),
+    regOpens: getLocalDay(),
+    regCloses,
+  } as const;
+  if (source) {
+    return {
+      ...getStoredValues(source),
+      ...period,
+      divisions: source.divisions.map(({name}) => ({name})),
+    };
+  }
+  return {
+    ...LEAGUE_DEFAULTS,
+    ...period,
+    name: '',
+    sport: '',
+    type: 'league',
+    rosterMin: 5,
+    rosterMax: 15,
+    maxTeams: 16,
+    divisions: [],
+  };
+}
+
+/** Omits the unchanged fields, so that saving does not undo another admin's edit of them. */
+export function getChangedFields(
+  request: CreateLeagueRequest,
+  initialValues: CreateLeagueRequest,
+): UpdateLeagueRequest {
+  return omitBy(request, (value, key) => isEqual(value, initialValues[key]));
+}
