@@ -34,6 +34,13 @@ export async function createHttpServer(settings: ServerSettings): Promise<Api> {
 
   server.setValidatorCompiler(compileValidator);
   server.setErrorHandler(handleError);
+  // A keep-alive connection that was busy when shutdown began would otherwise hold it open.
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!server.server.listening) {
+      reply.header('connection', 'close');
+    }
+    done();
+  });
 
   await server.register(helmet, {
     // The school's sign-in runs in a popup that reports back through `window.opener`.
