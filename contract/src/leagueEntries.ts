@@ -31,6 +31,11 @@ export function isListedEntry(entry: LeagueEntry): boolean {
   return isActiveEntry(entry) || isCompetingEntry(entry);
 }
 
+/** Whether Find a team lists the team. */
+export function isJoinableEntry(entry: LeagueEntry): boolean {
+  return isActiveEntry(entry) && entry.openToRequests && entry.memberCount < entry.rosterMax;
+}
+
 export function describeRosterShortage(memberCount: number, rosterMin: number): string {
   const required = formatCount(rosterMin, 'player');
   return `The roster needs ${required} and has ${memberCount}. Add ${rosterMin - memberCount} more.`;

@@ -1,6 +1,6 @@
 import {object, type InferType} from 'yup';
 import {defineBoolean, defineEnum, defineId, defineInteger, defineText} from './fields';
-import type {LeagueStatus, RegistrationWindow} from './leagues';
+import type {LeagueStatus, LeagueType, RegistrationWindow} from './leagues';
 import type {RegistrationStatus} from './registrations';
 import {TEAM_LIMITS} from './teamLimits';
 
@@ -25,6 +25,7 @@ export interface LeagueEntry {
   memberCount: number;
   leagueId: string;
   leagueName: string;
+  leagueType: LeagueType;
   leagueStatus: LeagueStatus;
   season: string;
   registrationWindow: RegistrationWindow;
@@ -53,6 +54,8 @@ export interface LeagueEntryDetails extends LeagueEntry {
   divisionId: string | null;
   registeredAt: string | null;
 }
+
+export type RegisteredEntry = LeagueEntryDetails & {registrationId: string};
 
 export interface Team {
   id: string;
@@ -97,7 +100,7 @@ export interface PendingJoinRequest extends JoinRequest {
   photoUrl: string | null;
 }
 
-const teamNameSchema = defineText('Team name', TEAM_LIMITS.nameMaxLength).min(
+export const teamNameSchema = defineText('Team name', TEAM_LIMITS.nameMaxLength).min(
   TEAM_LIMITS.nameMinLength,
   `Team name needs at least ${TEAM_LIMITS.nameMinLength} characters.`,
 );

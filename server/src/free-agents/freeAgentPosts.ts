@@ -19,7 +19,7 @@ function selectActivePosts(db: Database, leagueId: string) {
     .where('active', '=', true);
 }
 
-/** An active post also gives its author access to the league's channel. */
+/** An active post also gives its author the league's channel and announcements. */
 async function publishPostChanges(
   trx: DatabaseTransaction,
   schoolId: string,
@@ -30,7 +30,10 @@ async function publishPostChanges(
     {schoolId},
     uniq(posts.map(post => post.leagueId)).map((id): Resource => ({type: 'FreeAgents', id})),
   );
-  await publishChange(trx, {userIds: uniq(posts.map(post => post.userId))}, [{type: 'Channels'}]);
+  await publishChange(trx, {userIds: uniq(posts.map(post => post.userId))}, [
+    {type: 'Channels'},
+    {type: 'Announcements'},
+  ]);
 }
 
 /** Lists the league's active posts, newest first. */

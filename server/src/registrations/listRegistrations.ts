@@ -1,4 +1,4 @@
-import type {LeagueEntryDetails} from '@pinnie/contract/teams';
+import type {RegisteredEntry} from '@pinnie/contract/teams';
 import {sortBy} from 'es-toolkit';
 import type {Database} from '../db/database';
 import type {Viewer} from '../http/viewer';
@@ -11,9 +11,11 @@ export async function listRegistrations(
   db: Database,
   viewer: Viewer,
   leagueId: string,
-): Promise<LeagueEntryDetails[]> {
+): Promise<RegisteredEntry[]> {
   await requireLeague(db, viewer, leagueId);
-  const entries = await listEntries(db, {leagueIds: [leagueId]});
-  const registeredEntries = entries.filter(entry => entry.registrationId !== null);
-  return sortBy(await loadEntryDetails(db, registeredEntries), ['registeredAt', 'teamName']);
+  const entries = await loadEntryDetails(db, await listEntries(db, {leagueIds: [leagueId]}));
+  const registeredEntries = entries.filter(
+    (entry): entry is RegisteredEntry => entry.registrationId !== null,
+  );
+  return sortBy(registeredEntries, ['registeredAt', 'teamName']);
 }

@@ -34,6 +34,7 @@ function selectEntries(db: Database) {
       'teams.formingLeagueId',
       'leagues.id as leagueId',
       'leagues.name as leagueName',
+      'leagues.type as leagueType',
       'leagues.status as leagueStatus',
       'leagues.season',
       'leagues.regOpens',

@@ -1,3 +1,10 @@
+import {JoinRequestSection} from '../../components/teams/JoinRequestSection';
+
 export function InvitesSection() {
-  return null;
+  return (
+    <>
+      <JoinRequestSection kind="receivedInvites" />
+      <JoinRequestSection kind="receivedRequests" />
+    </>
+  );
 }

@@ -1,0 +1,81 @@
+import accountRemoveOutline from '@iconify-icons/mdi/account-remove-outline';
+import starOffOutline from '@iconify-icons/mdi/star-off-outline';
+import starOutline from '@iconify-icons/mdi/star-outline';
+import tshirtCrewOutline from '@iconify-icons/mdi/tshirt-crew-outline';
+import type {Team, TeamMember, TeamRole} from '@pinnie/contract/teams';
+import {useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit/array';
+import {useSave} from '../../components/forms/useSave';
+import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {MenuButton} from '../../components/overlays/MenuButton';
+import {showSuccessToast} from '../../components/overlays/toasts';
+import {useTeamRole} from '../../components/teams/useTeamRole';
+import {useRemoveMemberMutation, useUpdateMemberMutation} from '../../repositories/teams';
+
+export function MemberMenu({team, member}: {team: Team; member: TeamMember}) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const {userId: currentUserId, canManage} = useTeamRole(team);
+  const [updateMember] = useUpdateMemberMutation();
+  const [removeMember] = useRemoveMemberMutation();
+  const {teamId, userId, displayName} = member;
+  const isCurrentUser = userId === currentUserId;
+  const captainCount = team.members.filter(({role}) => role === 'captain').length;
+
+  const [saveRole] = useSave(async (role: TeamRole) => {
+    await updateMember({teamId, userId, role}).unwrap();
+    showSuccessToast(`${displayName} is now a ${role}`);
+  });
+
+  const [saveRemoval] = useSave(async () => {
+    await removeMember({teamId, userId}).unwrap();
+    showSuccessToast(`${displayName} removed`);
+  });
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: `Remove ${displayName}?`,
+      message: `They lose their spot on ${team.name} and its chat. Their stats stay.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveRemoval();
+    }
+  }
+
+  const actions = compact([
+    (canManage || isCurrentUser) && {
+      label: 'Set jersey number',
+      icon: tshirtCrewOutline,
+      onPress: () => navigation.navigate('EditJersey', {teamId, userId}),
+    },
+    canManage &&
+      member.role === 'player' && {
+        label: 'Make captain',
+        icon: starOutline,
+        onPress: () => saveRole('captain'),
+      },
+    canManage &&
+      member.role === 'captain' &&
+      captainCount > 1 && {
+        label: isCurrentUser ? 'Step down as captain' : 'Remove as captain',
+        icon: starOffOutline,
+        onPress: () => saveRole('player'),
+      },
+    canManage &&
+      !isCurrentUser && {
+        label: 'Remove from team',
+        icon: accountRemoveOutline,
+        isDestructive: true,
+        onPress: confirmRemoval,
+      },
+  ]);
+  return (
+    <MenuButton
+      label={`Actions for ${displayName}`}
+      title={displayName}
+      actions={actions.map(action => ({...action, writes: true}))}
+    />
+  );
+}
