@@ -18,6 +18,8 @@ export const SCHEDULE_LIMITS = {
   venues: 32,
   gamesPerTeamPerDay: 10,
   round: 999,
+  /** Games times the players of their teams, which bounds the duration of one publish. */
+  notificationsPerPublish: 200_000,
 } as const;
 
 export interface Slot {
@@ -127,8 +129,8 @@ export type SlotPlan = InferType<typeof slotPlanSchema>;
 export const roundRobinSchema = slotPlanSchema.shape({
   /** How many times each pair of teams meets. */
   cycleCount: defineInteger('Times through', 1, 2),
-  /** Stops after this round. */
-  roundCount: defineInteger('Number of rounds', 1, SCHEDULE_LIMITS.round),
+  /** Stops after this round; null or absent plays every round. */
+  roundCount: defineInteger('Number of rounds', 1, SCHEDULE_LIMITS.round).nullable(),
 });
 export type RoundRobinRequest = InferType<typeof roundRobinSchema>;
 

@@ -1,6 +1,9 @@
 import {LIMITS} from '@pinnie/contract/limits';
+import {listTeamIds, type Matchup} from '@pinnie/contract/outcomes';
+import {SCHEDULE_LIMITS} from '@pinnie/contract/scheduling';
 import {formatCount} from '@pinnie/contract/wording';
-import type {Row} from '../db/database';
+import {countBy, sumBy} from 'es-toolkit';
+import type {Database, Row} from '../db/database';
 import {RuleError} from '../http/errors';
 
 export function assertLeagueUnfinished(league: Row<'leagues'>): void {
@@ -21,6 +24,25 @@ export function assertGameCountAllowed(gameCount: number): void {
   if (gameCount > LIMITS.gamesPerLeague) {
     throw new RuleError(
       `A league holds at most ${formatCount(LIMITS.gamesPerLeague, 'game')}, and this would make ${formatCount(gameCount, 'game')}.`,
+    );
+  }
+}
+
+export async function assertNotificationCountAllowed(
+  db: Database,
+  games: Matchup[],
+): Promise<void> {
+  const gameCountsByTeam = countBy(games.flatMap(listTeamIds), teamId => teamId);
+  const members = await db
+    .selectFrom('teamMembers')
+    .select('teamId')
+    .where('teamId', '=', eb => eb.fn.any(eb.val(Object.keys(gameCountsByTeam))))
+    .where('leftAt', 'is', null)
+    .execute();
+  const notificationCount = sumBy(members, member => gameCountsByTeam[member.teamId] ?? 0);
+  if (notificationCount > SCHEDULE_LIMITS.notificationsPerPublish) {
+    throw new RuleError(
+      `This schedule would send more than ${formatCount(SCHEDULE_LIMITS.notificationsPerPublish, 'notification')} at once. Publish fewer rounds first, then add the rest.`,
     );
   }
 }

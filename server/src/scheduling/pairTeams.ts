@@ -21,7 +21,7 @@ interface TeamIdPair {
  */
 export function pairTeams<Team>(
   teams: Team[],
-  {cycleCount = 1, roundCount = Infinity}: Pick<RoundRobinRequest, 'cycleCount' | 'roundCount'>,
+  {cycleCount = 1, roundCount}: Pick<RoundRobinRequest, 'cycleCount' | 'roundCount'>,
 ): Pairing<Team>[] {
   const cycleLength = teams.length % 2 === 0 ? teams.length - 1 : teams.length;
   const pairings: Pairing<Team>[] = [];
@@ -38,7 +38,7 @@ export function pairTeams<Team>(
     }
   }
   return pairings
-    .filter(pairing => pairing.round <= roundCount)
+    .filter(pairing => pairing.round <= (roundCount ?? Infinity))
     .sort((first, second) => first.round - second.round);
 }
 

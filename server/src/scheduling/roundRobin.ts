@@ -12,7 +12,11 @@ import {setLeagueStatus} from '../leagues/leagueStatus';
 import {queueNotifications} from '../notifications/queueNotifications';
 import {lockLeague, requireLeague, runWithSchoolLock, type Scope} from '../schools/scope';
 import {listEligibleTeams} from './eligibleTeams';
-import {assertGameCountAllowed, assertLeagueAcceptsGames} from './leagueRules';
+import {
+  assertGameCountAllowed,
+  assertLeagueAcceptsGames,
+  assertNotificationCountAllowed,
+} from './leagueRules';
 import {omitStoredGames, pairTeams} from './pairTeams';
 import {previewPlan} from './previewPlan';
 import {listGamesById} from './queries';
@@ -53,6 +57,7 @@ async function listMissingGames(
     .execute();
   const missingGames = omitStoredGames(plannedGames, storedGames);
   assertGameCountAllowed(storedGames.length + missingGames.length);
+  await assertNotificationCountAllowed(db, missingGames);
   return sortBy(missingGames, ['round']);
 }
 

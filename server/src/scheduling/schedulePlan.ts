@@ -83,7 +83,9 @@ function assertPlanFits({leftoverGames, advice}: SchedulePlan): void {
   }
   const names = leftoverGames.slice(0, NAMED_LEFTOVER_COUNT).map(describeMatchup);
   const unnamedCount = leftoverGames.length - names.length;
-  const list = formatList(unnamedCount > 0 ? [...names, `${unnamedCount} more`] : names);
+  const list = formatList(
+    unnamedCount > 0 ? [...names, formatCount(unnamedCount, 'other')] : names,
+  );
   throw new RuleError(
     `No room for ${formatCount(leftoverGames.length, 'game')}: ${list}. ${advice}`,
   );

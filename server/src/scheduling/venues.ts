@@ -1,3 +1,4 @@
+import {normalizeName} from '@pinnie/contract/names';
 import type {Database} from '../db/database';
 import {addSecondsToNow, ROW_COUNT} from '../db/expressions';
 import {isLeagueVisible, type Scope} from '../schools/scope';
@@ -6,10 +7,7 @@ const VENUE_RETENTION_SECONDS = 366 * 24 * 60 * 60;
 
 /** Names that differ only in letter case, accents or spacing have the same key. */
 export function getVenueKey(venue: string): string {
-  return venue
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\s]/g, '')
-    .toLowerCase();
+  return normalizeName(venue).replaceAll(' ', '');
 }
 
 /** Lists the venues of unfinished leagues and of those completed within a year, most used first. */

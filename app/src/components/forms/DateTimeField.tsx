@@ -7,8 +7,9 @@ import {useFormValue} from './useFormValue';
 export function DateTimeField({
   name,
   mode,
+  isClearable,
   ...frameProps
-}: FieldProps & Pick<DateTimeInputProps, 'mode'>) {
+}: FieldProps & Pick<DateTimeInputProps, 'mode' | 'isClearable'>) {
   const {value, error, setValue} = useFormValue<string>(name);
   return (
     <FieldFrame error={error} {...frameProps}>
@@ -17,6 +18,7 @@ export function DateTimeField({
         label={frameProps.label}
         value={value}
         isInvalid={Boolean(error)}
+        isClearable={isClearable}
         onChange={setValue}
       />
     </FieldFrame>

@@ -13,7 +13,14 @@ import {VALUE_FORMATS, type DateTimeInputProps} from './dateTimeFormats';
 import {PickerButton} from './PickerButton';
 
 /** Opens the platform's picker: a dialog on Android, and a sheet on iOS. */
-export function DateTimeInput({mode, label, value, isInvalid, onChange}: DateTimeInputProps) {
+export function DateTimeInput({
+  mode,
+  label,
+  value,
+  isInvalid,
+  isClearable,
+  onChange,
+}: DateTimeInputProps) {
   const palette = usePalette();
   const [sheetDate, setSheetDate] = useState<Date | null>(null);
   const selected = value ? moment(value, VALUE_FORMATS[mode]) : undefined;
@@ -21,6 +28,11 @@ export function DateTimeInput({mode, label, value, isInvalid, onChange}: DateTim
   function commitDate(date: Date) {
     setSheetDate(null);
     onChange(moment(date).format(VALUE_FORMATS[mode]));
+  }
+
+  function clearValue() {
+    setSheetDate(null);
+    onChange('');
   }
 
   function openPicker() {
@@ -31,6 +43,7 @@ export function DateTimeInput({mode, label, value, isInvalid, onChange}: DateTim
         mode,
         value: initialDate,
         onValueChange: (_event, date) => commitDate(date),
+        ...(isClearable && {neutralButton: {label: 'Clear'}, onNeutralButtonPress: clearValue}),
       });
     } else {
       setSheetDate(initialDate);
@@ -60,6 +73,7 @@ export function DateTimeInput({mode, label, value, isInvalid, onChange}: DateTim
             />
           </Column>
           <Button label="Done" onPress={() => commitDate(sheetDate)} />
+          {isClearable && <Button label="Clear" variant="link" onPress={clearValue} />}
         </Sheet>
       )}
     </>

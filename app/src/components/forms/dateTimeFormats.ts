@@ -7,5 +7,7 @@ export interface DateTimeInputProps {
   /** In the mode's format, or empty. */
   value: string;
   isInvalid?: boolean;
+  /** Adds a Clear button to a phone's picker. A browser's picker always has one. */
+  isClearable?: boolean;
   onChange(value: string): void;
 }

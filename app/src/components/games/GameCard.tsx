@@ -1,3 +1,4 @@
+import calendarEdit from '@iconify-icons/mdi/calendar-edit';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import type {Game} from '@pinnie/contract/games';
@@ -25,13 +26,16 @@ const STRIPE_COLORS: Partial<Record<Tone, ColorName>> = {
   warning: 'accent',
   neutral: 'outline',
 };
-const TIME_COLUMN_WIDTH = 76;
+const DESTINATION_ICONS = {Game: chevronRight, ScoreEntry: pencilOutline, MoveGame: calendarEdit};
+// Wide enough for the longest badge, "Awaiting score", on one line.
+const TIME_COLUMN_WIDTH = 98;
 
 interface GameCardProps {
   game: Game;
   showsDay?: boolean;
   showsLeague?: boolean;
-  destination?: 'Game' | 'ScoreEntry';
+  /** The screen that a tap opens; null for a card that cannot be tapped. */
+  destination?: keyof typeof DESTINATION_ICONS | null;
 }
 
 export const GameCard = memo(function GameCard({
@@ -44,13 +48,17 @@ export const GameCard = memo(function GameCard({
   const palette = usePalette();
   const {fontScale} = useWindowDimensions();
   const badge = getStatusBadge(game, useNow());
-  const caption = joinCaption(showsLeague && game.leagueName, game.bracketLabel && game.roundName);
-  const opensScoreEntry = destination === 'ScoreEntry';
+  const caption = joinCaption(
+    showsLeague && game.leagueName,
+    game.bracketLabel && game.roundName,
+    game.status === 'cancelled' && game.changeReason,
+  );
+  const opensForm = destination !== 'Game';
 
   return (
     <Card
-      writes={opensScoreEntry}
-      onPress={() => navigation.navigate(destination, {gameId: game.id})}
+      writes={opensForm}
+      onPress={destination ? () => navigation.navigate(destination, {gameId: game.id}) : undefined}
       style={[
         styles.card,
         {borderLeftColor: palette[STRIPE_COLORS[badge?.tone ?? 'primary'] ?? 'primary']},
@@ -97,10 +105,8 @@ export const GameCard = memo(function GameCard({
             );
           })}
         </Column>
-        {opensScoreEntry ? (
-          <Icon source={pencilOutline} color="primary" />
-        ) : (
-          <Icon source={chevronRight} color="muted" />
+        {destination && (
+          <Icon source={DESTINATION_ICONS[destination]} color={opensForm ? 'primary' : 'muted'} />
         )}
       </Row>
     </Card>

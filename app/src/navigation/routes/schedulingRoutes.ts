@@ -5,6 +5,14 @@ export const schedulingRoutes = {
     'admin/leagues/:leagueId/post-game',
     () => import('../../scenes/post-game/PostGameScene'),
   ),
+  MoveGame: defineRoute(
+    'admin/games/:gameId/move',
+    () => import('../../scenes/move-game/MoveGameScene'),
+  ),
+  CancelGame: defineRoute(
+    'admin/games/:gameId/cancel',
+    () => import('../../scenes/cancel-game/CancelGameScene'),
+  ),
   GenerateSchedule: defineRoute(
     'admin/leagues/:leagueId/schedule',
     () => import('../../scenes/generate-schedule/GenerateScheduleScene'),

@@ -1,6 +1,25 @@
 import type {StaticScreenProps} from '@react-navigation/native';
+import {TooFewTeamsState} from '../../components/scheduling/TooFewTeamsState';
+import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
+import {useGetLeagueQuery} from '../../repositories/leagues';
+import {useListEligibleTeamsQuery} from '../../repositories/scheduling';
+import {PostGameForm} from './PostGameForm';
 
-export default function PostGameScene(_props: StaticScreenProps<{leagueId: string}>) {
-  return <Screen title="PostGame" />;
+export default function PostGameScene({route}: StaticScreenProps<{leagueId: string}>) {
+  const {leagueId} = route.params;
+  const {data: league} = useGetLeagueQuery(leagueId);
+  return (
+    <Screen kind="form" title="Post a game" subtitle={league?.name}>
+      <QueryView query={useListEligibleTeamsQuery(leagueId)}>
+        {teams =>
+          teams.length < 2 ? (
+            <TooFewTeamsState leagueId={leagueId} />
+          ) : (
+            <PostGameForm leagueId={leagueId} teams={teams} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }
