@@ -3,7 +3,10 @@ import {getButton, getText} from '../support/locators';
 import {chooseOption, fillField, START_TIME} from '../support/scheduling';
 import {getBanner} from '../support/scoring';
 
-test("a game that an admin moves reaches a player's device as a banner", async ({campus, openApp}) => {
+test("a game that an admin moves reaches a player's device as a banner", async ({
+  campus,
+  openApp,
+}) => {
   const league = await campus.createSeason(['Ants', 'Bees']);
   const game = await league.postGame('Ants', 'Bees', {startsAt: START_TIME});
   const playerPage = await openApp(league.teams.Ants.captain, `/games/${game.id}`);
@@ -15,7 +18,9 @@ test("a game that an admin moves reaches a player's device as a banner", async (
   await fillField(adminPage, 'Reason', 'Wet field');
   await getButton(adminPage, 'Move game').click();
 
-  await expect(getBanner(playerPage, 'Moved: Ants vs Bees at Field 1 (Wet field)')).toContainText('8:30 PM');
+  await expect(getBanner(playerPage, 'Moved: Ants vs Bees at Field 1 (Wet field)')).toContainText(
+    '8:30 PM',
+  );
   await expect(getText(playerPage, 'Tuesday March 5, 2030, 8:30 PM')).toBeVisible();
 });
 

@@ -25,7 +25,10 @@ test("a bracket's games get their times and venues in one step", async ({campus,
   await getButton(page, 'Publish 3 games').click();
 
   await expect(page).toHaveURL(`/leagues/${tournament.id}?tab=bracket`);
-  expect(await tournament.getGame('Final')).toMatchObject({startsAt: '2030-03-12T22:00:00.000Z', venue: 'Gym'});
+  expect(await tournament.getGame('Final')).toMatchObject({
+    startsAt: '2030-03-12T22:00:00.000Z',
+    venue: 'Gym',
+  });
 });
 
 test('seeding again warns that times are lost', async ({campus, openApp}) => {
