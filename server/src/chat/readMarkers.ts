@@ -21,7 +21,9 @@ export async function advanceReadMarker(
     )
     .returning('lastReadSequence')
     .executeTakeFirstOrThrow();
-  return {channelId, lastReadId: String(lastReadSequence)};
+  const marker = {channelId, lastReadId: String(lastReadSequence)};
+  await publishFrames(db, {userIds: [userId]}, [{type: 'channelRead', ...marker}]);
+  return marker;
 }
 
 /** Marks `messageId` and all earlier messages as read, on each of the user's devices. */
@@ -31,8 +33,5 @@ export async function markChannelRead(
   {channelId, messageId}: MessageKey,
 ): Promise<ReadMarker> {
   const {lastSequence} = await requireChannel(db, userId, channelId);
-  const sequence = Math.min(Number(messageId), lastSequence);
-  const marker = await advanceReadMarker(db, userId, channelId, sequence);
-  await publishFrames(db, {userIds: [userId]}, [{type: 'channelRead', ...marker}]);
-  return marker;
+  return advanceReadMarker(db, userId, channelId, Math.min(Number(messageId), lastSequence));
 }
