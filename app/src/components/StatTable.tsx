@@ -1,13 +1,16 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {formatOrdinal} from '../utils/standingsText';
 import {Divider} from './Card';
-import {Row} from './Flex';
+import {Column, Row} from './Flex';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 export interface StatTableRow {
   key: string;
+  rank?: number;
   name: string;
+  caption?: string;
   /** A crest or an avatar. */
   leading: ReactNode;
   /** One per heading. */
@@ -57,16 +60,27 @@ export function StatTable({nameHeading, headings, rows, emphasizedIndex = 0}: St
             </Text>
           ))}
         </Row>
-        {rows.map(({key, name, leading, values, onPress}, rowIndex) => {
-          const label = [name, ...values.map((value, index) => `${headings[index]} ${value}`)].join(
-            ', ',
-          );
+        {rows.map(({key, rank, name, caption, leading, values, onPress}, rowIndex) => {
+          const figures = values.map((value, index) => `${headings[index]} ${value}`);
+          const label = [rank && formatOrdinal(rank), name, caption, ...figures]
+            .filter(Boolean)
+            .join(', ');
           const cells = (
             <>
+              {rank !== undefined && (
+                <Text variant="numeral" style={styles.rank}>
+                  {rank}
+                </Text>
+              )}
               {leading}
-              <Text variant="bodyStrong" grow style={styles.name}>
-                {name}
-              </Text>
+              <Column grow style={styles.name}>
+                <Text variant="bodyStrong">{name}</Text>
+                {caption ? (
+                  <Text variant="small" color="muted">
+                    {caption}
+                  </Text>
+                ) : null}
+              </Column>
               {values.map((value, index) => (
                 <Text
                   key={headings[index]}
@@ -103,5 +117,6 @@ const styles = StyleSheet.create({
   scroller: {width: '100%'},
   table: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center', minHeight: 48},
+  rank: {minWidth: 24},
   name: {paddingLeft: 10, paddingVertical: 8},
 });

@@ -1,16 +1,22 @@
-import {createId, IDS, TIMESTAMP} from './fixtures';
+import {buildMessage} from './communityFixtures';
+
+const FIRST_ECHOED_MESSAGE_ID = 1000;
 
 let messageCount = 0;
 
+function echoMessage({channelId, body, requestId}) {
+  const id = String(FIRST_ECHOED_MESSAGE_ID + messageCount++);
+  return [
+    {type: 'sent', requestId, channelId, messageId: id},
+    {type: 'channelRead', channelId, lastReadId: id},
+    {type: 'message', ...buildMessage({id, channelId, body})},
+  ];
+}
+
 const REPLIES = {
-  ping: () => ({type: 'pong'}),
-  join: ({channelId}) => ({type: 'joined', channelId}),
-  message: frame => ({
-    ...frame,
-    id: createId(1000 + messageCount++),
-    authorId: IDS.user,
-    createdAt: TIMESTAMP,
-  }),
+  ping: () => [{type: 'pong'}],
+  join: ({channelId}) => [{type: 'joined', channelId}],
+  message: echoMessage,
 };
 
 /** Replaces the global WebSocket with an in-process one that echoes messages back to their author. */
@@ -49,9 +55,9 @@ export function installEchoSocket() {
     send(payload) {
       const frame = JSON.parse(payload);
       controller.sentFrames.push(frame);
-      const reply = REPLIES[frame.type]?.(frame);
-      if (reply && controller.mode === 'echoing') {
-        Promise.resolve().then(() => controller.emitFrame(reply));
+      const replies = REPLIES[frame.type]?.(frame);
+      if (replies && controller.mode === 'echoing') {
+        Promise.resolve().then(() => replies.forEach(reply => controller.emitFrame(reply)));
       }
     }
   };

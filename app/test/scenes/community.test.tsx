@@ -1,0 +1,22 @@
+import {screen, userEvent} from '@testing-library/react-native';
+import {CHANNEL_ID} from '../support/communityFixtures';
+import {IDS} from '../support/fixtures';
+import {renderApp} from '../support/renderApp';
+
+test.each([
+  ['/messages', 'You: Field 1 at seven'],
+  [`/messages/${CHANNEL_ID}`, 'Field 1 at seven'],
+  [`/leagues/${IDS.league}?tab=stats`, 'Maya Okafor'],
+  [`/players/${IDS.user}`, 'Captain · #0'],
+])('%s shows "%s"', async (path, expectedText) => {
+  await renderApp(path);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the Stats tab switches to per-game figures', async () => {
+  await renderApp(`/leagues/${IDS.league}?tab=stats`);
+
+  await userEvent.press(await screen.findByRole('radio', {name: 'Per game'}));
+
+  expect(screen.getByLabelText('1st, Maya Okafor, Ants, Games 2, Average 1.5')).toBeOnTheScreen();
+});
