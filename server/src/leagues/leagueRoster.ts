@@ -19,7 +19,9 @@ export async function assertTeamsApproved(
 ): Promise<void> {
   const approved = await db
     .selectFrom('registrations')
+    .innerJoin('teams', 'teams.id', 'teamId')
     .select('teamId')
+    .where('deletedAt', 'is', null)
     .where('leagueId', '=', leagueId)
     .where('teamId', 'in', teamIds)
     .where('status', '=', 'approved')
