@@ -4,6 +4,7 @@ import {MAX_SEARCH_LENGTH, MAX_SEARCH_RESULTS} from '@pinnie/contract/accountLim
 import type {Schoolmate} from '@pinnie/contract/accounts';
 import {useState, type ReactNode} from 'react';
 import {useSearchSchoolmatesQuery} from '../repositories/schoolmates';
+import {formatEmail} from '../utils/formatEmail';
 import {useDebouncedValue} from '../utils/useDebouncedValue';
 import {Avatar} from './Avatar';
 import {ListCard} from './Card';
@@ -40,7 +41,7 @@ function SearchResults({search, renderAction}: SchoolmateSearchProps & {search: 
                 <ListRow
                   key={person.id}
                   title={person.displayName}
-                  caption={person.email}
+                  caption={person.email && formatEmail(person.email)}
                   leading={
                     <Avatar
                       userId={person.id}

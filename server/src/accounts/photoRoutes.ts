@@ -6,12 +6,9 @@ import type {Api} from '../http/api';
 import {BadRequestError, HttpError} from '../http/errors';
 import {idParams} from '../http/validation';
 import {getPhoto, setPhoto} from './photos';
+import {createUserRateLimit} from './userRateLimit';
 
-const RATE_LIMIT = {
-  max: 10,
-  timeWindow: '1 minute',
-  keyGenerator: (request: FastifyRequest) => request.session.userId,
-};
+const RATE_LIMIT = createUserRateLimit({maxPerMinute: 10});
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   let upload;

@@ -1,5 +1,4 @@
 import {searchSchoolmatesSchema, updateUserSchema} from '@pinnie/contract/accounts';
-import type {FastifyRequest} from 'fastify';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
 import {idParams} from '../http/validation';
@@ -12,12 +11,9 @@ import {getUser, updateUser} from './profile';
 import {searchSchoolmates} from './schoolmates';
 import {registerSessionCleanup} from './sessionCleanup';
 import {registerSignInRoutes} from './signInRoutes';
+import {createUserRateLimit} from './userRateLimit';
 
-const RATE_LIMIT = {
-  max: 240,
-  timeWindow: '1 minute',
-  keyGenerator: (request: FastifyRequest) => request.session.userId,
-};
+const RATE_LIMIT = createUserRateLimit({maxPerMinute: 240});
 
 export function registerAccountRoutes(api: Api, routeContext: RouteContext): void {
   const context = {...routeContext, log: api.log};

@@ -1,13 +1,16 @@
 import {StatusBar} from 'expo-status-bar';
-import type {PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Circle, G, Path, Svg} from 'react-native-svg';
 import {useIsWideWindow} from '../../styles/layout';
 import {createThemedStyles, usePalette} from '../../styles/theme';
-import {Column} from '../Flex';
+import {Row} from '../Flex';
 import {Logo} from '../Logo';
 import {Text} from '../Text';
+
+const FULL_BRAND_HEIGHT = 230;
+const COMPACT_BRAND_HEIGHT = 56;
 
 function FieldMarkings() {
   const palette = usePalette();
@@ -23,26 +26,51 @@ function FieldMarkings() {
   );
 }
 
+/** Renders the largest form of the brand that fits `availableHeight`. */
+function Brand({availableHeight}: {availableHeight: number}) {
+  if (availableHeight < COMPACT_BRAND_HEIGHT) {
+    return null;
+  }
+  if (availableHeight < FULL_BRAND_HEIGHT) {
+    return (
+      <Row gap={4}>
+        <Logo size={40} />
+        <Text variant="numeralLarge" color="onFill">
+          Pinnie
+        </Text>
+      </Row>
+    );
+  }
+  return (
+    <>
+      <FieldMarkings />
+      <Logo size={100} />
+      <Text variant="numeralHuge" color="onFill">
+        Pinnie
+      </Text>
+      <Text color="onFillMuted" align="center">
+        Find a team. Follow the season.
+      </Text>
+    </>
+  );
+}
+
 /** The frame of the screens that precede the tabs: the brand, and a short form. */
 export function EntryScreen({title, children}: PropsWithChildren<{title: string}>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideWindow = useIsWideWindow();
+  const [heroHeight, setHeroHeight] = useState(Infinity);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, isWideWindow && styles.wideScreen]}>
       <StatusBar style="light" />
-      <Column align="center" justify="center" style={[styles.hero, {minHeight: insets.top}]}>
-        <FieldMarkings />
-        <Logo size={100} />
-        <Text variant="numeralHuge" color="onFill">
-          Pinnie
-        </Text>
-        <Text color="onFillMuted" align="center">
-          Find a team. Follow the season.
-        </Text>
-      </Column>
+      <View
+        style={[styles.hero, {paddingTop: insets.top}]}
+        onLayout={({nativeEvent}) => setHeroHeight(nativeEvent.layout.height)}>
+        <Brand availableHeight={heroHeight - insets.top} />
+      </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={isWideWindow ? styles.widePanel : styles.panel}
@@ -64,7 +92,13 @@ const useStyles = createThemedStyles(palette => ({
   screen: {flex: 1},
   wideScreen: {flexDirection: 'row'},
   // The hero takes only the space that the form and the keyboard leave.
-  hero: {flex: 4, overflow: 'hidden', backgroundColor: palette.scoreboard},
+  hero: {
+    flex: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: palette.scoreboard,
+  },
   panel: {flexGrow: 1},
   widePanel: {flex: 3},
   form: {width: '100%', maxWidth: 440, alignSelf: 'center', gap: 16, padding: 24},

@@ -16,6 +16,7 @@ import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {useListAdminsQuery, useRemoveAdminMutation} from '../../repositories/admins';
 import {useCurrentUser} from '../../repositories/currentUser';
+import {formatEmail} from '../../utils/formatEmail';
 
 function AdminRow({admin}: {admin: Required<Schoolmate>}) {
   const isSelf = useCurrentUser().id === admin.id;
@@ -41,8 +42,8 @@ function AdminRow({admin}: {admin: Required<Schoolmate>}) {
 
   return (
     <ListRow
-      title={name}
-      caption={admin.displayName ? admin.email : "Hasn't signed in yet"}
+      title={admin.displayName || "Hasn't signed in yet"}
+      caption={formatEmail(admin.email)}
       leading={<Avatar userId={admin.id} name={name} photoUrl={admin.photoUrl} />}
       actions={
         isSelf ? (

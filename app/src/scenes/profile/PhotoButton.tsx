@@ -40,7 +40,7 @@ export function PhotoButton({user}: {user: User}) {
       disabled={isBusy}
       style={styles.button}
       onPress={user.photoUrl ? showPhotoMenu : choosePhoto}>
-      <Avatar userId={user.id} name={user.displayName} photoUrl={user.photoUrl} size={88} />
+      <Avatar userId={user.id} name={user.displayName} photoUrl={user.photoUrl} size={96} />
       <View aria-hidden style={styles.badge}>
         {isBusy ? (
           <ActivityIndicator color={palette.onFill} />
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(palette => ({
   button: {alignSelf: 'center'},
   badge: {
     position: 'absolute',
-    right: -4,
+    right: -6,
     bottom: -2,
     width: 34,
     height: 34,

@@ -7,6 +7,7 @@ import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Flex';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
+import {formatEmail} from '../../utils/formatEmail';
 import {PhotoButton} from './PhotoButton';
 
 export function ProfileCard({user}: {user: User}) {
@@ -19,7 +20,7 @@ export function ProfileCard({user}: {user: User}) {
           {user.displayName}
         </Text>
         <Text variant="caption" color="muted" align="center">
-          {user.email}
+          {formatEmail(user.email)}
         </Text>
       </Column>
       <Row gap={8} justify="center" wrap>

@@ -1,5 +1,5 @@
 import bellOffOutline from '@iconify-icons/mdi/bell-off-outline';
-import {openSettings} from 'expo-linking';
+import {Linking} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 
@@ -9,7 +9,7 @@ export function PushDeniedBanner() {
       tone="warning"
       icon={bellOffOutline}
       message="Notifications are turned off for Pinnie on this device."
-      action={<Button label="Open settings" size="small" onPress={openSettings} />}
+      action={<Button label="Open settings" size="small" onPress={() => Linking.openSettings()} />}
     />
   );
 }

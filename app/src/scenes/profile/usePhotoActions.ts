@@ -1,5 +1,5 @@
 import {requestMediaLibraryPermissionsAsync} from 'expo-image-picker';
-import {openSettings} from 'expo-linking';
+import {Linking} from 'react-native';
 import {useSave} from '../../components/forms/useSave';
 import {useConfirm} from '../../components/overlays/ConfirmProvider';
 import {showErrorToast, showSuccessToast} from '../../components/overlays/toasts';
@@ -27,7 +27,7 @@ export function usePhotoActions() {
       cancelLabel: 'Not now',
     });
     if (isConfirmed) {
-      await openSettings();
+      await Linking.openSettings();
     }
   }
 

@@ -12,6 +12,7 @@ import {useSave} from '../../components/forms/useSave';
 import {Text} from '../../components/Text';
 import {useStartSignInMutation} from '../../repositories/signIn';
 import {FONTS} from '../../styles/typography';
+import {formatEmail} from '../../utils/formatEmail';
 import {useCompleteSignIn} from './useCompleteSignIn';
 
 /** Sign-in renders outside the navigator, so Android's back button would otherwise exit the app. */
@@ -47,7 +48,7 @@ export function CodeStep({email, onBack}: {email: string; onBack(): void}) {
         {isResent
           ? 'We sent a new code to '
           : `Enter the ${LIMITS.signInCodeLength}-digit code we sent to `}
-        <Text variant="bodyStrong">{email}</Text>.
+        <Text variant="bodyStrong">{formatEmail(email)}</Text>.
       </Text>
       <TextField
         name="code"

@@ -70,7 +70,7 @@ export function EmailStep({initialEmail, onCodeSent}: EmailStepProps) {
         <SubmitButton label="Continue with school account" icon={school} />
       )}
       <Text variant="caption" color="muted" align="center">
-        We'll take you to your school's sign-in, or email you a code.
+        We'll take you to your school's sign-in,{'\n'}or email you a code.
       </Text>
     </FormikProvider>
   );

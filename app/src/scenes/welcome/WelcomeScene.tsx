@@ -14,6 +14,7 @@ import {signOut} from '../../managers/session';
 import {useStoreDispatch} from '../../redux/hooks';
 import {useCurrentUser, useUpdateCurrentUserMutation} from '../../repositories/currentUser';
 import {useListSchoolsQuery} from '../../repositories/signIn';
+import {formatEmail} from '../../utils/formatEmail';
 
 function WelcomeForm({schools}: {schools: School[]}) {
   const {schoolId} = useCurrentUser();
@@ -53,7 +54,7 @@ export default function WelcomeScene() {
       </QueryView>
       <Column>
         <Text variant="caption" color="muted" align="center">
-          Signed in as {email}
+          Signed in as {formatEmail(email)}
         </Text>
         <Button
           label="Sign out"

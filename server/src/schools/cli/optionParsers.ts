@@ -1,4 +1,3 @@
-import {domainToASCII} from 'node:url';
 import {emailSchema} from '@pinnie/contract/accounts';
 import {defineText} from '@pinnie/contract/fields';
 import {InvalidArgumentError} from 'commander';
@@ -26,7 +25,7 @@ export function parseEmail(value: string): string {
 }
 
 export function parseDomain(value: string): string {
-  const domain = domainToASCII(value.trim().replace(/^@/, ''));
+  const domain = value.trim().toLowerCase().replace(/^@/, '');
   if (!DOMAIN_PATTERN.test(domain)) {
     throw new InvalidArgumentError('Expected an email domain such as school.edu.');
   }
