@@ -7,11 +7,8 @@ import {findFreePort} from './findFreePort';
 import {startSmtpServer} from './smtpServer';
 import {createTemporaryDatabase} from './temporaryDatabase';
 
-/** Starts the server in this process, with its production adapters, until the test file ends. */
-export async function startTestServer({beforeListen = _server => undefined} = {}) {
-  const temporaryDatabase = await createTemporaryDatabase();
-  const smtp = await startSmtpServer();
-  const database = connectDatabase(temporaryDatabase.url);
+async function startInstance(databaseUrl, smtp, beforeListen) {
+  const database = connectDatabase(databaseUrl);
   const port = await findFreePort();
   const origin = `http://127.0.0.1:${port}`;
   const server = await buildServer({
@@ -28,11 +25,35 @@ export async function startTestServer({beforeListen = _server => undefined} = {}
   beforeListen(server);
   await server.listen({host: '127.0.0.1', port});
 
-  afterAll(async () => {
+  async function stop() {
     await server.close();
     await database.db.destroy();
+  }
+  return {origin, db: database.db, stop};
+}
+
+/**
+ * Starts the server in this process, with its production adapters, until the test file ends.
+ * `instanceCount` servers share the database; `origins` lists them all, and `origin` is the first.
+ */
+export async function startTestServer({
+  beforeListen = _server => undefined,
+  instanceCount = 1,
+} = {}) {
+  const temporaryDatabase = await createTemporaryDatabase();
+  const smtp = await startSmtpServer();
+  const instances = await Promise.all(
+    Array.from({length: instanceCount}, () =>
+      startInstance(temporaryDatabase.url, smtp, beforeListen),
+    ),
+  );
+
+  afterAll(async () => {
+    await Promise.all(instances.map(instance => instance.stop()));
     await smtp.stop();
     await temporaryDatabase.drop();
   });
-  return {origin, smtp, db: database.db, databaseUrl: temporaryDatabase.url};
+  const [{origin, db}] = instances;
+  const origins = instances.map(instance => instance.origin);
+  return {origin, origins, smtp, db, databaseUrl: temporaryDatabase.url};
 }
