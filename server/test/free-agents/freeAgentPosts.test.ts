@@ -8,7 +8,7 @@ import {
   FREE_AGENT_POST,
   sendInvite,
   setRegistrationStatus,
-} from '../teams/teamActions';
+} from '../support/teamActions';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

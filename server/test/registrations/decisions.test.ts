@@ -9,7 +9,7 @@ import {
   listTeamNotificationTexts,
   registerTeam,
   setRegistrationStatus,
-} from '../teams/teamActions';
+} from '../support/teamActions';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

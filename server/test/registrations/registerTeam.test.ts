@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import {expect, test} from 'vitest';
 import {createCampus, getDay} from '../support/campus';
 import {startTestServer} from '../support/testServer';
-import {buildRefusal, registerTeam} from '../teams/teamActions';
+import {buildRefusal, registerTeam} from '../support/teamActions';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

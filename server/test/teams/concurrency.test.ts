@@ -13,7 +13,7 @@ import {
   sendInvite,
   setRegistrationStatus,
   updateMember,
-} from './teamActions';
+} from '../support/teamActions';
 
 const campus = await createCampus(await startTestServer());
 const {admin} = campus;

@@ -10,7 +10,7 @@ import {
   listTeamNotificationTexts,
   sendInvite,
   sendRequest,
-} from './teamActions';
+} from '../support/teamActions';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

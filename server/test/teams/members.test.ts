@@ -9,7 +9,7 @@ import {
   removeMember,
   sendInvite,
   updateMember,
-} from './teamActions';
+} from '../support/teamActions';
 
 const campus = await createCampus(await startTestServer());
 const {admin} = campus;

@@ -9,7 +9,7 @@ import {
   leaveTeam,
   sendInvite,
   sendRequest,
-} from './teamActions';
+} from '../support/teamActions';
 
 const campus = await createCampus(await startTestServer());
 

@@ -8,7 +8,7 @@ import {
   registerTeam,
   sendRequest,
   setRegistrationStatus,
-} from './teamActions';
+} from '../support/teamActions';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

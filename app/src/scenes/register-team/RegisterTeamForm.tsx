@@ -60,9 +60,9 @@ export function RegisterTeamForm({league, ownTeams}: {league: League; ownTeams: 
   const selectedTeam = teams.find(team => team.id === form.values.teamId);
   const isNewTeam = form.values.teamId === null;
 
+  // A reset also clears the errors and the refusal of the previous selection.
   function selectTeam(teamId: string | null) {
-    form.setStatus(undefined);
-    void form.setFieldValue('teamId', teamId);
+    form.resetForm({values: {...form.values, teamId}});
   }
 
   return (

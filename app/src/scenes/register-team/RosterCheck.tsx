@@ -39,8 +39,7 @@ export function RosterCheck({team, league}: {team: OwnTeam; league: League}) {
     <Card>
       <RosterProgress memberCount={team.memberCount} rosterMin={league.rosterMin} />
       <Text variant="caption" color="muted">
-        List {team.name} in this league while you fill the roster, and invite friends or free
-        agents.
+        Invite friends or free agents. The league lists your team while you fill the roster.
       </Text>
       <Button
         writes
