@@ -8,7 +8,7 @@ import {recordResultInTransaction} from '../results/recordResult';
 import {runWithSchoolLock} from '../schools/scope';
 import {stopForming} from '../teams/forming';
 import {findEntry} from '../teams/leagueEntries';
-import {assertCaptainOrAdmin} from '../teams/members';
+import {assertCaptainOrAdmin, listMemberIds} from '../teams/members';
 import {publishApprovedTeamsChange, queueTeamNotifications} from '../teams/teamEvents';
 import {
   assertLeagueUnfinished,
@@ -42,7 +42,11 @@ async function forfeitGame(
 ): Promise<void> {
   const {id, status, version} = game;
   if (status === 'cancelled') {
-    await trx.updateTable('games').set({status: 'scheduled'}).where('id', '=', id).execute();
+    await trx
+      .updateTable('games')
+      .set({status: 'scheduled', changeReason: null})
+      .where('id', '=', id)
+      .execute();
   }
   if (listTeamIds(game).length === 2) {
     await recordResultInTransaction(trx, viewer, id, {
@@ -91,7 +95,7 @@ export function withdrawRegistration(
     await queueTeamNotifications(trx, team, [
       {
         text: `${team.name} was withdrawn from ${league.name}.`,
-        audience: {teamIds: [team.id]},
+        audience: {userIds: listMemberIds(team).filter(userId => userId !== viewer.userId)},
         leagueId: league.id,
       },
     ]);

@@ -7,6 +7,7 @@ interface JoinButtonProps {
   teamId: string;
   teamName: string;
   joinCode?: string;
+  /** `small` is for list rows, and has less emphasis. */
   size: ButtonProps['size'];
 }
 
@@ -21,6 +22,7 @@ export function JoinButton({teamId, teamName, joinCode, size}: JoinButtonProps) 
         label="Ask to join"
         aria-label={`Ask to join ${teamName}`}
         size={size}
+        variant={size === 'large' ? 'primary' : 'secondary'}
         isBusy={isSending}
         onPress={sendRequest}
       />
@@ -40,7 +42,7 @@ export function JoinButton({teamId, teamName, joinCode, size}: JoinButtonProps) 
       status="cancelled"
       label="Cancel request"
       aria-label={`Cancel request to ${teamName}`}
-      variant="secondary"
+      variant={size === 'large' ? 'secondary' : 'plain'}
       size={size}
     />
   );

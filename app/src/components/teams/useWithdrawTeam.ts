@@ -27,7 +27,7 @@ export function useWithdrawTeam() {
   return async function confirmWithdrawal(registrationId: string, entry: LeagueEntry) {
     const isConfirmed = await confirm({
       title: `Withdraw ${entry.teamName}?`,
-      message: `The team gives up its spot in ${entry.leagueName}. It keeps its roster and chat.`,
+      message: `The team gives up its spot in ${entry.leagueName}.`,
       confirmLabel: 'Withdraw',
       isDestructive: true,
     });

@@ -8,7 +8,7 @@ import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Flex';
 import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
+import {ActionRow} from '../../components/teams/ActionRow';
 import {Text} from '../../components/Text';
 import {describeSkill, SKILL_LEVELS} from './skillLevels';
 
@@ -17,11 +17,10 @@ export function FreeAgentCard({post, actions}: {post: FreeAgentPost; actions: Re
   const {userId, displayName, photoUrl, position, skill, note} = post;
   return (
     <Card gap={6} style={styles.card}>
-      <ListRow
+      <ActionRow
         title={displayName}
         caption={position}
         leading={<Avatar userId={userId} name={displayName} photoUrl={photoUrl} size={40} />}
-        trailing={null}
         actions={actions}
         onPress={() => navigation.navigate('Player', {userId})}
       />

@@ -32,8 +32,8 @@ const FILTERS = {
     emptyMessage: 'Approve a waiting team to give it a spot.',
   },
   inactive: {
-    label: 'Out',
-    emptyTitle: 'No team is out',
+    label: 'Other',
+    emptyTitle: 'Nothing here',
     emptyMessage: 'Rejected and withdrawn teams show up here.',
   },
 };
@@ -65,7 +65,7 @@ function RegistrationList({league, entries}: {league: League; entries: Registere
             label="Status"
             choices={FILTER_NAMES.map(name => ({
               value: name,
-              label: `${FILTERS[name].label} ${filterEntries(name).length}`,
+              label: `${FILTERS[name].label} (${filterEntries(name).length})`,
             }))}
             value={filterName}
             onChange={setFilterName}
