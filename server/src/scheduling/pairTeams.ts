@@ -1,5 +1,6 @@
+import {listTeamIds, type Matchup} from '@pinnie/contract/outcomes';
 import type {RoundRobinRequest} from '@pinnie/contract/scheduling';
-import {countBy, range} from 'es-toolkit';
+import {groupBy, range} from 'es-toolkit';
 
 export interface Pairing<Team> {
   /** Counts from 1. */
@@ -8,10 +9,7 @@ export interface Pairing<Team> {
   away: Team;
 }
 
-interface TeamIdPair {
-  homeTeamId: string | null;
-  awayTeamId: string | null;
-}
+type TeamIdPair = Pick<Matchup, 'homeTeamId' | 'awayTeamId'>;
 
 /**
  * Pairs `teams` by the circle method, ordered by round. With an odd `cycleLength`, the teams at
@@ -42,24 +40,33 @@ export function pairTeams<Team>(
     .sort((first, second) => first.round - second.round);
 }
 
-/** Removes one planned game for each stored game of the same teams, by preference at the same home. */
-export function omitStoredGames<Planned extends TeamIdPair>(
-  plannedGames: Planned[],
+function getPairKey(game: TeamIdPair): string {
+  return listTeamIds(game).sort().join();
+}
+
+function swapSides<Game extends Matchup>(game: Game): Game {
+  return {
+    ...game,
+    homeTeamId: game.awayTeamId,
+    homeName: game.awayName,
+    awayTeamId: game.homeTeamId,
+    awayName: game.homeName,
+  };
+}
+
+/**
+ * Lets stored games stand for the earliest planned meetings of their teams. A remaining return game
+ * is hosted by the team that was away in the stored one.
+ */
+export function omitStoredGames<Game extends Matchup>(
+  plannedGames: Game[],
   storedGames: TeamIdPair[],
-): Planned[] {
-  const unmatchedCounts = countBy(
-    storedGames,
-    game => `${game.homeTeamId}:${game.awayTeamId}` as string,
-  );
-  function consumeStoredGame(homeTeamId: string | null, awayTeamId: string | null): boolean {
-    const key = `${homeTeamId}:${awayTeamId}`;
-    if (!unmatchedCounts[key]) {
-      return false;
-    }
-    unmatchedCounts[key] -= 1;
-    return true;
-  }
-  return plannedGames
-    .filter(game => !consumeStoredGame(game.homeTeamId, game.awayTeamId))
-    .filter(game => !consumeStoredGame(game.awayTeamId, game.homeTeamId));
+): Game[] {
+  const storedByPair = groupBy(storedGames, getPairKey);
+  return Object.entries(groupBy(plannedGames, getPairKey)).flatMap(([pairKey, meetings]) => {
+    const storedMeetings = storedByPair[pairKey] ?? [];
+    return meetings
+      .slice(storedMeetings.length)
+      .map(game => (game.homeTeamId === storedMeetings[0]?.homeTeamId ? swapSides(game) : game));
+  });
 }

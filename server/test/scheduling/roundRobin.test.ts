@@ -1,5 +1,6 @@
 import {describeMatchup} from '@pinnie/contract/outcomes';
 import {uniq} from 'es-toolkit';
+import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {startTestServer} from '../support/testServer';
 import {
@@ -163,3 +164,40 @@ test.each([
   const {publishPlan} = await createSeason();
   await expect(publishPlan(fields)).rejects.toThrow(/returned 400/);
 });
+
+test.each([
+  ['Ants', 'Bees'],
+  ['Bees', 'Ants'],
+])('a posted game of %s vs %s gets its return game in the second half', async (home, away) => {
+  const {league, publishPlan} = await createSeason();
+  await league.postGame(home, away);
+  expect(await publishPlan({cycleCount: 2})).toContainEqual(
+    expect.objectContaining({homeName: away, awayName: home, round: 5}),
+  );
+});
+
+test.each([
+  {teamCount: 142, rosterSize: 0, expected: /at most 10,000 games/},
+  {teamCount: 120, rosterSize: 15, expected: /more than 200,000 notifications/},
+])(
+  '$teamCount teams of $rosterSize players are past a limit',
+  async ({teamCount, rosterSize, expected}) => {
+    const {campus, league, publishPlan} = await createSeason();
+    await sql`
+    with team as (
+      insert into teams (school_id, name)
+      select ${campus.schoolId}, 'Team ' || serial from generate_series(1, ${teamCount}::integer) serial
+      returning id
+    ), registration as (
+      insert into registrations (league_id, team_id, status)
+      select ${league.id}, id, 'approved' from team
+    ), member as (
+      insert into team_members (team_id, user_id, role)
+      select id, gen_random_uuid(), 'player' from team, generate_series(1, ${rosterSize}::integer)
+      returning user_id
+    )
+    insert into users (id, email) select user_id, user_id || ${`@${campus.domain}`} from member
+  `.execute(server.db);
+    await expect(publishPlan()).rejects.toThrow(expected);
+  },
+);

@@ -27,8 +27,9 @@ const STRIPE_COLORS: Partial<Record<Tone, ColorName>> = {
   neutral: 'outline',
 };
 const DESTINATION_ICONS = {Game: chevronRight, ScoreEntry: pencilOutline, MoveGame: calendarEdit};
-// Wide enough for the longest badge, "Awaiting score", on one line.
-const TIME_COLUMN_WIDTH = 98;
+const TIME_COLUMN_WIDTH = 76;
+// A longer label would wrap in the time column, so its badge goes above the teams.
+const MAX_TIME_COLUMN_BADGE_LENGTH = 9;
 
 interface GameCardProps {
   game: Game;
@@ -51,8 +52,10 @@ export const GameCard = memo(function GameCard({
   const caption = joinCaption(
     showsLeague && game.leagueName,
     game.bracketLabel && game.roundName,
+    game.nextGameId && game.bracketLabel,
     game.status === 'cancelled' && game.changeReason,
   );
+  const isBadgeWide = badge !== null && badge.label.length > MAX_TIME_COLUMN_BADGE_LENGTH;
   const opensForm = destination !== 'Game';
 
   return (
@@ -81,14 +84,17 @@ export const GameCard = memo(function GameCard({
               {game.venue}
             </Text>
           ) : null}
-          {badge && <Badge {...badge} />}
+          {badge && !isBadgeWide && <Badge {...badge} />}
         </Column>
         <Column grow gap={4}>
-          {caption ? (
-            <Text variant="small" color="muted">
-              {caption}
-            </Text>
-          ) : null}
+          {(isBadgeWide || caption !== '') && (
+            <Row wrap style={styles.captionRow}>
+              {isBadgeWide && <Badge {...badge} />}
+              <Text variant="small" color="muted" style={styles.caption}>
+                {caption}
+              </Text>
+            </Row>
+          )}
           {listGameSides(game).map(({side, teamId, name, score, hasLost}) => {
             const isMuted = hasLost || teamId === null || game.status === 'cancelled';
             return (
@@ -115,5 +121,7 @@ export const GameCard = memo(function GameCard({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 12, paddingLeft: 12, paddingRight: 8, borderLeftWidth: 4},
+  captionRow: {columnGap: 8, rowGap: 2},
+  caption: {flexShrink: 1},
   side: {minHeight: 26},
 });

@@ -13,6 +13,7 @@ import {Input} from '../../components/forms/Input';
 import {NumberField} from '../../components/forms/NumberField';
 import {SelectField} from '../../components/forms/SelectField';
 import {useFormValue} from '../../components/forms/useFormValue';
+import {Notice} from '../../components/Notice';
 import {VenueChips} from '../../components/scheduling/VenueChips';
 import {Section} from '../../components/Section';
 import {useCurrentUser} from '../../repositories/currentUser';
@@ -65,6 +66,9 @@ function VenuesField() {
 export function PlanFields({leagueType}: {leagueType: LeagueType}) {
   return (
     <>
+      {leagueType === 'tournament' && (
+        <Notice message="Every game that hasn't begun gets a time and venue, round by round. This replaces any that you set before." />
+      )}
       <Section title="Days" icon={calendarOutline}>
         <Row gap={12} align="flex-start">
           <DateTimeField grow name="firstDay" mode="date" label="First day" />

@@ -63,6 +63,13 @@ export function PlanPreview({request, preview, onEdit}: PlanPreviewProps) {
         }
       />
       <Footer>
+        <Button
+          label="Change the plan"
+          variant={isPublishable ? 'link' : 'primary'}
+          size={isPublishable ? 'small' : 'large'}
+          disabled={isPublishing}
+          onPress={onEdit}
+        />
         {isPublishable && (
           <Button
             writes
@@ -71,13 +78,6 @@ export function PlanPreview({request, preview, onEdit}: PlanPreviewProps) {
             onPress={publishSchedule}
           />
         )}
-        <Button
-          label="Change the plan"
-          variant={isPublishable ? 'link' : 'primary'}
-          size={isPublishable ? 'small' : 'large'}
-          disabled={isPublishing}
-          onPress={onEdit}
-        />
       </Footer>
     </>
   );

@@ -8,6 +8,7 @@ import {ListCard} from '../../components/Card';
 import {Column} from '../../components/Flex';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {joinCaption} from '../../utils/text';
 import {formatShortDateTime, formatShortDay} from '../../utils/time';
 
 function PlayerConflicts({preview}: {preview: SchedulePreview}) {
@@ -17,7 +18,7 @@ function PlayerConflicts({preview}: {preview: SchedulePreview}) {
     <>
       <Notice
         tone="warning"
-        message={`${formatCount(preview.playerConflictCount, 'player clash', 'player clashes')} with games in other leagues`}
+        message={`Some players have a game in another league at the same time (${formatCount(preview.playerConflictCount, 'overlap')}).`}
         action={
           <Button
             label={isExpanded ? 'Hide' : 'See who'}
@@ -62,7 +63,7 @@ export function PlanSummary({preview}: {preview: SchedulePreview}) {
             icon={calendarCheckOutline}
             iconColor="win"
             title={`${formatCount(games.length, 'game')} on ${formatCount(uniq(days).length, 'day')}`}
-            caption={`${uniq([days[0], days.at(-1)]).join(' – ')}. Teams are notified when you publish.`}
+            caption={joinCaption(uniq([days[0], days.at(-1)]).join(' – '), 'Not published yet')}
           />
         </ListCard>
       )}
