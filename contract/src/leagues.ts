@@ -50,6 +50,7 @@ export interface League {
 export interface LeagueProgress {
   pendingTeamCount: number;
   approvedTeamCount: number;
+  /** Teams that are forming for the league and have not registered yet. */
   formingTeamCount: number;
   freeAgentCount: number;
   gameCount: number;

@@ -17,10 +17,9 @@ function getListPath({leagueId}: AnnouncementFilter): string {
 }
 
 function listResources({leagueId}: AnnouncementFilter): Resource[] {
-  // The user's leagues change exactly when their channels do.
   return leagueId
     ? [{type: 'Announcements', id: leagueId}]
-    : [{type: 'Announcements'}, {type: 'Channels'}];
+    : [{type: 'Announcements'}, {type: 'TeamList'}];
 }
 
 /** Returns the `before` of the page that follows `page`, or undefined after the last page. */

@@ -10,21 +10,20 @@ export function getLeagueProgress(
   leagueId: string,
 ): Promise<LeagueProgress> {
   const count = ROW_COUNT.as('count');
-  const registrations = db
-    .selectFrom('registrations')
-    .select(count)
-    .where('leagueId', '=', leagueId);
+  const registrations = db.selectFrom('registrations').where('leagueId', '=', leagueId);
+  const pendingRegistrations = registrations.where('status', '=', 'pending');
   const games = db.selectFrom('games').select(count).where('leagueId', '=', leagueId);
   return db
     .selectFrom('leagues')
     .select([
-      registrations.where('status', '=', 'pending').as('pendingTeamCount'),
-      registrations.where('status', '=', 'approved').as('approvedTeamCount'),
+      pendingRegistrations.select(count).as('pendingTeamCount'),
+      registrations.where('status', '=', 'approved').select(count).as('approvedTeamCount'),
       db
         .selectFrom('teams')
         .select(count)
         .where('formingLeagueId', '=', leagueId)
         .where('deletedAt', 'is', null)
+        .where('id', 'not in', pendingRegistrations.select('teamId'))
         .as('formingTeamCount'),
       db
         .selectFrom('freeAgentPosts')

@@ -4,7 +4,7 @@ import formatListNumbered from '@iconify-icons/mdi/format-list-numbered';
 import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
 import {createLeagueSchema, LEAGUE_TYPES, type CreateLeagueRequest} from '@pinnie/contract/leagues';
 import type {Sport} from '@pinnie/contract/sports';
-import {Row} from '../../components/Flex';
+import {Column, Row} from '../../components/Flex';
 import {DateTimeField} from '../../components/forms/DateTimeField';
 import {Form} from '../../components/forms/Form';
 import {NumberField} from '../../components/forms/NumberField';
@@ -32,21 +32,23 @@ interface LeagueFormProps {
 function StandingsFields() {
   return (
     <Section title="Standings" icon={formatListNumbered}>
-      <Row gap={12} align="flex-start">
-        <NumberField name="pointsWin" label="Win points" grow />
-        <NumberField name="pointsTie" label="Tie points" grow />
-        <NumberField name="pointsLoss" label="Loss points" grow />
-      </Row>
-      <TextListField
-        name="divisions"
-        label="Divisions"
-        hint="Optional. Each division has its own table."
-        itemNoun="division"
-        blankItem={{name: ''}}
-        textKey="name"
-        maxCount={CONSOLE_LIMITS.divisionsPerLeague}
-        autoCapitalize="words"
-      />
+      <Column gap={12}>
+        <Row gap={12} align="flex-start">
+          <NumberField name="pointsWin" label="Win points" grow />
+          <NumberField name="pointsTie" label="Tie points" grow />
+          <NumberField name="pointsLoss" label="Loss points" grow />
+        </Row>
+        <TextListField
+          name="divisions"
+          label="Divisions"
+          hint="Optional. Each division has its own table."
+          itemNoun="division"
+          blankItem={{name: ''}}
+          textKey="name"
+          maxCount={CONSOLE_LIMITS.divisionsPerLeague}
+          autoCapitalize="words"
+        />
+      </Column>
     </Section>
   );
 }
@@ -88,28 +90,32 @@ export function LeagueForm({sports, initialValues, isNew, onSubmit}: LeagueFormP
         <TextField name="season" label="Season" autoCapitalize="words" grow />
       </Row>
       <Section title="Registration" icon={calendarRange}>
-        <Row gap={12} align="flex-start">
-          <DateTimeField name="regOpens" label="First day" mode="date" grow />
-          <DateTimeField name="regCloses" label="Last day" mode="date" grow />
-        </Row>
-        {isNew && (
-          <SelectField
-            name="status"
-            label="Who can see it"
-            choices={STATUS_CHOICES}
-            appearance="segments"
-          />
-        )}
+        <Column gap={12}>
+          <Row gap={12} align="flex-start">
+            <DateTimeField name="regOpens" label="First day" mode="date" grow />
+            <DateTimeField name="regCloses" label="Last day" mode="date" grow />
+          </Row>
+          {isNew && (
+            <SelectField
+              name="status"
+              label="Who can see it"
+              choices={STATUS_CHOICES}
+              appearance="segments"
+            />
+          )}
+        </Column>
       </Section>
       <Section title="Teams and games" icon={accountGroupOutline}>
-        <Row gap={12} align="flex-start">
-          <NumberField name="rosterMin" label="Roster minimum" grow />
-          <NumberField name="rosterMax" label="Roster maximum" grow />
-        </Row>
-        <Row gap={12} align="flex-start">
-          <NumberField name="maxTeams" label="Team limit" grow />
-          <NumberField name="gameMinutes" label="Minutes per game" grow />
-        </Row>
+        <Column gap={12}>
+          <Row gap={12} align="flex-start">
+            <NumberField name="rosterMin" label="Roster minimum" grow />
+            <NumberField name="rosterMax" label="Roster maximum" grow />
+          </Row>
+          <Row gap={12} align="flex-start">
+            <NumberField name="maxTeams" label="Team limit" grow />
+            <NumberField name="gameMinutes" label="Minutes per game" grow />
+          </Row>
+        </Column>
       </Section>
       {(values.type === 'league' || hasStandingsError) && <StandingsFields />}
     </Form>

@@ -17,6 +17,19 @@ import {getNextStep, type NextStep} from './getNextStep';
 import {SeasonOverview} from './SeasonOverview';
 import {listTransitions, useTransitionAction} from './transitions';
 
+/** Picks the tab of the league's page that matters most at its stage. */
+function getLeagueView({type, status}: League) {
+  if (status === 'draft' || status === 'registration') {
+    return {label: `See the ${type} page`, tab: 'teams'} as const;
+  }
+  if (type === 'tournament') {
+    return {label: 'See the bracket', tab: 'bracket'} as const;
+  }
+  return status === 'active'
+    ? ({label: 'See the schedule', tab: 'schedule'} as const)
+    : ({label: 'See the final standings', tab: 'standings'} as const);
+}
+
 function ActionCard({actions}: {actions: MenuAction[]}) {
   return (
     <ListCard>
@@ -41,10 +54,11 @@ export function LeagueDashboard({league, progress}: {league: League; progress: L
   const linkedLeagueActions = useLinkedLeagueActions(league, 'ManageLeague');
   const deleteAction = useDeleteLeagueAction(league);
 
+  const {label: viewLabel, tab} = getLeagueView(league);
   const viewAction: MenuAction = {
-    label: `Open ${league.type} page`,
+    label: viewLabel,
     icon: eyeOutline,
-    onPress: () => navigation.navigate('League', {leagueId}, {pop: true}),
+    onPress: () => navigation.navigate('League', {leagueId, tab}, {pop: true}),
   };
   const copyAction: MenuAction = {
     label: 'Copy for a new season',

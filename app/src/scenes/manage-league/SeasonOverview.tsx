@@ -13,13 +13,15 @@ const STAGES: {status: LeagueStatus; label: string}[] = [
   {status: 'completed', label: 'Finished'},
 ];
 
-function listFigures({maxTeams}: League, progress: LeagueProgress) {
+function listFigures({maxTeams, registrationWindow}: League, progress: LeagueProgress) {
   const {gameCount, remainingGameCount, cancelledGameCount} = progress;
   const teams = {label: 'Teams', value: `${progress.approvedTeamCount} of ${maxTeams}`};
   if (gameCount === 0) {
     return [
       teams,
-      {label: 'Forming', value: progress.formingTeamCount},
+      registrationWindow === 'closed'
+        ? {label: 'Waiting', value: progress.pendingTeamCount}
+        : {label: 'Forming', value: progress.formingTeamCount},
       {label: 'Free agents', value: progress.freeAgentCount},
     ];
   }

@@ -64,7 +64,7 @@ export const TRANSITIONS = {
 /** A tournament starts when it is seeded and finishes with its final, so it has fewer. */
 export function listTransitions(
   {type, status, teamCount}: League,
-  {gameCount}: LeagueProgress,
+  {gameCount, remainingGameCount}: LeagueProgress,
 ): Transition[] {
   const isLeague = type === 'league';
   return compact<Transition | false>([
@@ -72,7 +72,7 @@ export function listTransitions(
     status === 'registration' && isLeague && teamCount >= 2 && TRANSITIONS.startSeason,
     status === 'registration' && teamCount === 0 && TRANSITIONS.returnToDraft,
     status === 'active' && (isLeague || gameCount === 0) && TRANSITIONS.reopenRegistration,
-    status === 'active' && isLeague && TRANSITIONS.finishSeason,
+    status === 'active' && isLeague && remainingGameCount === 0 && TRANSITIONS.finishSeason,
     status === 'completed' && isLeague && TRANSITIONS.reopenSeason,
   ]);
 }
