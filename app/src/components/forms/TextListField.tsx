@@ -5,33 +5,55 @@ import {capitalizeFirst} from '../../utils/text';
 import {Button} from '../Button';
 import {Column, Row} from '../Flex';
 import {IconButton} from '../IconButton';
+import type {DateTimeInputProps} from './dateTimeFormats';
+import {DateTimeInput} from './DateTimeInput';
 import {FieldError, FieldFrame, type FieldProps} from './FieldFrame';
 import {Input, type InputProps} from './Input';
 import {useFormValue} from './useFormValue';
 
-type ItemInputProps = Pick<InputProps, 'autoCapitalize' | 'autoFocus'>;
+interface ItemInputProps extends Pick<InputProps, 'autoCapitalize'> {
+  /** Edits each item with a date or time picker instead of the keyboard. */
+  pickerMode?: DateTimeInputProps['mode'];
+}
 
 interface TextListItemProps extends ItemInputProps {
   name: string;
   label: string;
   showsError: boolean;
+  autoFocus: boolean;
   onRemove(): void;
 }
 
-function TextListItem({name, label, showsError, onRemove, ...inputProps}: TextListItemProps) {
+function TextListItem({
+  name,
+  label,
+  showsError,
+  pickerMode,
+  onRemove,
+  ...inputProps
+}: TextListItemProps) {
   const field = useFormValue<string>(name);
   const error = showsError ? field.error : undefined;
+  const controlProps = {value: field.value, isInvalid: Boolean(error)};
   return (
     <Column gap={4}>
       <Row gap={4}>
         <Column grow>
-          <Input
-            aria-label={capitalizeFirst(label)}
-            value={field.value}
-            isInvalid={Boolean(error)}
-            onChangeText={field.setValue}
-            {...inputProps}
-          />
+          {pickerMode ? (
+            <DateTimeInput
+              mode={pickerMode}
+              label={capitalizeFirst(label)}
+              onChange={field.setValue}
+              {...controlProps}
+            />
+          ) : (
+            <Input
+              aria-label={capitalizeFirst(label)}
+              onChangeText={field.setValue}
+              {...controlProps}
+              {...inputProps}
+            />
+          )}
         </Column>
         <IconButton icon={close} label={`Remove ${label}`} variant="plain" onPress={onRemove} />
       </Row>
@@ -40,7 +62,7 @@ function TextListItem({name, label, showsError, onRemove, ...inputProps}: TextLi
   );
 }
 
-interface TextListFieldProps<Item> extends FieldProps, Pick<InputProps, 'autoCapitalize'> {
+interface TextListFieldProps<Item> extends FieldProps, ItemInputProps {
   /** Names one item in labels: "division". */
   itemNoun: string;
   blankItem: Item;
@@ -49,7 +71,7 @@ interface TextListFieldProps<Item> extends FieldProps, Pick<InputProps, 'autoCap
   maxCount: number;
 }
 
-/** Edits a short list of names, with one input for each. */
+/** Edits a short list of names, dates or times, with one input for each. */
 export function TextListField<Item>({
   name,
   itemNoun,
@@ -57,6 +79,7 @@ export function TextListField<Item>({
   textKey,
   maxCount,
   autoCapitalize,
+  pickerMode,
   ...frameProps
 }: TextListFieldProps<Item>) {
   const {value: items, error, setValue} = useFormValue<Item[]>(name);
@@ -79,6 +102,7 @@ export function TextListField<Item>({
           showsError={!listError}
           autoFocus={hasAddedItem}
           autoCapitalize={autoCapitalize}
+          pickerMode={pickerMode}
           onRemove={() => setValue(items.filter((_other, otherIndex) => otherIndex !== index))}
         />
       ))}
