@@ -20,6 +20,12 @@ test.each([
   ['a tournament with two teams', {...OPEN, type: 'tournament'}, {}, 'SeedBracket'],
   ['games posted during registration', OPEN, {gameCount: 1}, TRANSITIONS.startSeason],
   ['a cancelled game', {}, {gameCount: 2, cancelledGameCount: 1}, 'Makeups'],
+  [
+    'an untimed bracket game',
+    {type: 'tournament'},
+    {gameCount: 1, untimedGameCount: 1},
+    'SeedBracket',
+  ],
   ['a remaining game', {}, {gameCount: 2, remainingGameCount: 1}, 'League'],
   ['a fully played season', {}, {gameCount: 2}, 'CreatePlayoffs'],
   ['a season with playoffs', {}, {gameCount: 2, playoffCount: 1}, TRANSITIONS.finishSeason],

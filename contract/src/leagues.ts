@@ -56,6 +56,8 @@ export interface LeagueProgress {
   gameCount: number;
   /** Scheduled and live games. */
   remainingGameCount: number;
+  /** Scheduled bracket games that have no start time yet. */
+  untimedGameCount: number;
   cancelledGameCount: number;
   playoffCount: number;
 }

@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {getButton, getInput} from './locators';
+import {chooseOption} from './scheduling';
 
 const INPUT_LABELS = {
   name: 'Name',
@@ -26,8 +27,7 @@ export async function createLeagueByForm(
 ) {
   await getButton(page, 'New league').click();
   await page.getByRole('radiogroup', {name: 'Type'}).getByRole('radio', {name: type}).click();
-  await getButton(page, 'Sport: Choose').click();
-  await page.getByRole('radio', {name: sport, exact: true}).click();
+  await chooseOption(page, 'Sport', sport);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   for (const [name, value] of Object.entries(fields)) {
     await getInput(page, INPUT_LABELS[name]).fill(String(value));

@@ -1,6 +1,6 @@
 import {clickDialogButton, createLeagueByForm} from '../support/console';
 import {expect, test} from '../support/fixtures';
-import {getButton, getInput, getText} from '../support/locators';
+import {getButton, getInput} from '../support/locators';
 
 test('a new sport can be chosen for a league, with its icon and stats', async ({
   campus,

@@ -5,6 +5,9 @@ import type {
 } from '@pinnie/contract/announcements';
 import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
 import type {Resource} from '@pinnie/contract/resources';
+import {shallowEqual} from 'react-redux';
+import {useStoreSelector} from '../redux/hooks';
+import type {StoreState} from '../redux/store';
 import {api} from './api';
 
 /** Without `leagueId`, the announcements of all the user's leagues. */
@@ -27,14 +30,7 @@ export function getNextCursor(page: Announcement[]): string | undefined {
   return page[CONSOLE_LIMITS.announcementsPerPage - 1]?.id;
 }
 
-export const {
-  useListLatestAnnouncementsQuery,
-  useListOlderAnnouncementsInfiniteQuery,
-  useGetAnnouncementQuery,
-  usePostAnnouncementMutation,
-  useUpdateAnnouncementMutation,
-  useDeleteAnnouncementMutation,
-} = api.injectEndpoints({
+const announcementsApi = api.injectEndpoints({
   endpoints: build => ({
     /** The first page, which is the only one kept for offline use. */
     listLatestAnnouncements: build.query<Announcement[], AnnouncementFilter>({
@@ -80,3 +76,35 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListLatestAnnouncementsQuery,
+  useListOlderAnnouncementsInfiniteQuery,
+  useGetAnnouncementQuery,
+  usePostAnnouncementMutation,
+  useUpdateAnnouncementMutation,
+  useDeleteAnnouncementMutation,
+} = announcementsApi;
+
+function selectListedAnnouncement(state: StoreState, announcementId: string) {
+  const {endpoints, util} = announcementsApi;
+  for (const filter of util.selectCachedArgsForQuery(state, 'listLatestAnnouncements')) {
+    const {data: page, fulfilledTimeStamp} =
+      endpoints.listLatestAnnouncements.select(filter)(state);
+    const data = page?.find(({id}) => id === announcementId);
+    if (data) {
+      return {data, fulfilledTimeStamp};
+    }
+  }
+  return undefined;
+}
+
+/** Like `useGetAnnouncementQuery`, but until that has data it uses the copy in a loaded list. */
+export function useAnnouncementOrListedCopy(announcementId: string) {
+  const query = useGetAnnouncementQuery(announcementId);
+  const listed = useStoreSelector(
+    state => selectListedAnnouncement(state, announcementId),
+    shallowEqual,
+  );
+  return query.data ? query : {...query, ...listed};
+}

@@ -33,6 +33,7 @@ export function getLeagueProgress(
         .as('freeAgentCount'),
       games.as('gameCount'),
       games.where('status', 'in', ['scheduled', 'live']).as('remainingGameCount'),
+      games.where('status', '=', 'scheduled').where('startsAt', 'is', null).as('untimedGameCount'),
       games.where('status', '=', 'cancelled').as('cancelledGameCount'),
       db
         .selectFrom('leagues')

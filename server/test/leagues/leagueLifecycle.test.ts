@@ -199,6 +199,21 @@ describe('console', () => {
     });
   });
 
+  test('counts the bracket games that have no start time', async () => {
+    const tournament = await campus.createTournament(['Ants', 'Bees', 'Cats']);
+
+    expect((await admin.get(`/leagues/${tournament.id}/progress`)).untimedGameCount).toBe(2);
+  });
+
+  test("lists a league's playoffs for a player", async () => {
+    const league = await campus.createSeason(['Ants', 'Bees']);
+    const path = `/leagues/${league.id}/playoffs`;
+    const {Ants, Bees} = league.teams;
+    const {id} = await admin.post(path, {name: 'Cup', teamIds: [Ants.id, Bees.id]});
+
+    expect(await Ants.captain.get(path)).toMatchObject([{id, parentLeagueId: league.id}]);
+  });
+
   test.each([
     ['GET', '/leagues/tasks'],
     ['GET', '/leagues/:id/progress'],

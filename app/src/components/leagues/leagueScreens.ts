@@ -40,10 +40,12 @@ export function listLeagueScreens({type, status}: League): LeagueScreen[] {
 }
 
 /** Returns a function that builds the action which opens an admin screen for the league. */
-export function useLeagueScreenAction(leagueId: string) {
+export function useLeagueScreenAction({id: leagueId, status}: League) {
   const navigation = useNavigation();
   return (screen: LeagueScreen): MenuAction => ({
     ...LEAGUE_SCREENS[screen],
+    // Once a tournament is seeded, its seeding screen leads to the games' times.
+    ...(screen === 'SeedBracket' && status === 'active' && {label: 'Set times and seeds'}),
     onPress: () => navigation.navigate(screen, {leagueId}, {pop: true}),
   });
 }

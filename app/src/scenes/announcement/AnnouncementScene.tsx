@@ -9,10 +9,7 @@ import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {SportTile} from '../../components/SportTile';
 import {Text} from '../../components/Text';
-import {
-  useGetAnnouncementQuery,
-  useListLatestAnnouncementsQuery,
-} from '../../repositories/announcements';
+import {useAnnouncementOrListedCopy} from '../../repositories/announcements';
 import {useCurrentUser} from '../../repositories/currentUser';
 import {joinCaption} from '../../utils/text';
 import {formatShortDay, formatTime} from '../../utils/time';
@@ -59,10 +56,8 @@ export default function AnnouncementScene({
   route: {params},
 }: StaticScreenProps<{announcementId: string}>) {
   const {isAdmin} = useCurrentUser();
-  const query = useGetAnnouncementQuery(params.announcementId);
-  // Home's persisted list has the full text, so its announcements open at once and offline.
-  const {data: latest} = useListLatestAnnouncementsQuery({});
-  const data = query.data ?? latest?.find(({id}) => id === params.announcementId);
+  const query = useAnnouncementOrListedCopy(params.announcementId);
+  const {data} = query;
   return (
     <Screen
       title="Announcement"

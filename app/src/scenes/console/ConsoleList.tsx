@@ -5,16 +5,16 @@ import {normalizeName} from '@pinnie/contract/names';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Badge} from '../../components/Badge';
-import {ListCard} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {FilterChip} from '../../components/FilterChip';
-import {Column} from '../../components/Flex';
+import {Column, Row} from '../../components/Flex';
 import {GroupHeading} from '../../components/GroupHeading';
 import {getLeagueBadge, LEAGUE_TYPE_LABELS} from '../../components/leagues/leagueText';
-import {ListRow} from '../../components/ListRow';
 import {ListBody} from '../../components/screen/Body';
 import {EmptyState} from '../../components/screen/EmptyState';
 import {Section} from '../../components/Section';
 import {SportTile} from '../../components/SportTile';
+import {Text} from '../../components/Text';
 import type {AdminTasks} from '../../repositories/adminTasks';
 import {joinCaption} from '../../utils/text';
 import {filterLeagues, NO_FILTERS} from '../leagues/leagueFilters';
@@ -33,18 +33,23 @@ function matchesSearch(league: League, search: string): boolean {
 function LeagueRow({league}: {league: League}) {
   const navigation = useNavigation();
   return (
-    <ListCard>
-      <ListRow
-        leading={<SportTile icon={league.sportIcon} />}
-        title={league.name}
-        caption={joinCaption(
-          LEAGUE_TYPE_LABELS[league.type],
-          `${league.teamCount} of ${league.maxTeams} teams`,
-        )}
-        trailing={<Badge {...getLeagueBadge(league)} />}
-        onPress={() => navigation.navigate('ManageLeague', {leagueId: league.id})}
-      />
-    </ListCard>
+    <Card onPress={() => navigation.navigate('ManageLeague', {leagueId: league.id})}>
+      <Row gap={12}>
+        <SportTile icon={league.sportIcon} />
+        <Column grow gap={2}>
+          <Text variant="bodyStrong">{league.name}</Text>
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="caption" color="muted">
+              {joinCaption(
+                LEAGUE_TYPE_LABELS[league.type],
+                `${league.teamCount} of ${league.maxTeams} teams`,
+              )}
+            </Text>
+            <Badge {...getLeagueBadge(league)} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
   );
 }
 

@@ -8,7 +8,7 @@ import {useCurrentUser} from '../../repositories/currentUser';
 
 export function LeagueMenu({league}: {league: League}) {
   const {isAdmin} = useCurrentUser();
-  const buildAction = useLeagueScreenAction(league.id);
+  const buildAction = useLeagueScreenAction(league);
   const linkedLeagueActions = useLinkedLeagueActions(league, 'League');
   const deleteAction = useDeleteLeagueAction(league);
   const adminActions = compact([

@@ -49,7 +49,7 @@ function ActionCard({actions}: {actions: MenuAction[]}) {
 export function LeagueDashboard({league, progress}: {league: League; progress: LeagueProgress}) {
   const navigation = useNavigation();
   const leagueId = league.id;
-  const buildScreenAction = useLeagueScreenAction(leagueId);
+  const buildScreenAction = useLeagueScreenAction(league);
   const [buildTransitionAction, isSavingStatus] = useTransitionAction(leagueId);
   const linkedLeagueActions = useLinkedLeagueActions(league, 'ManageLeague');
   const deleteAction = useDeleteLeagueAction(league);

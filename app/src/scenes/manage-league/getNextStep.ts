@@ -36,7 +36,7 @@ function getPreseasonStep(
   if (pendingTeamCount > 0) {
     return {
       title: `${formatCount(pendingTeamCount, 'team is', 'teams are')} waiting`,
-      message: 'Check each roster, then approve or reject it.',
+      message: 'Check the rosters, then decide who plays.',
       action: 'Registrations',
     };
   }
@@ -65,6 +65,7 @@ function getPreseasonStep(
 
 function getInSeasonStep({
   remainingGameCount,
+  untimedGameCount,
   cancelledGameCount,
   playoffCount,
 }: LeagueProgress): NextStep {
@@ -73,6 +74,13 @@ function getInSeasonStep({
       title: `${formatCount(cancelledGameCount, 'game')} to make up`,
       message: 'Give each cancelled game a new time and venue.',
       action: 'Makeups',
+    };
+  }
+  if (untimedGameCount > 0) {
+    return {
+      title: `${formatCount(untimedGameCount, 'game needs', 'games need')} a time`,
+      message: 'The bracket is drawn. Tell the teams when and where they play.',
+      action: 'SeedBracket',
     };
   }
   if (remainingGameCount > 0) {

@@ -39,6 +39,7 @@ export const buildProgress = (overrides: Partial<LeagueProgress> = {}): LeaguePr
   freeAgentCount: 0,
   gameCount: 0,
   remainingGameCount: 0,
+  untimedGameCount: 0,
   cancelledGameCount: 0,
   playoffCount: 0,
   ...overrides,
