@@ -27,7 +27,7 @@ export function Chip({label, isSelected, kind = 'toggle', onPress}: ChipProps) {
       style={styles.target}>
       <Row gap={4} style={[styles.chip, isSelected && styles.selected]}>
         {isToggle && isSelected && <Icon source={check} size={16} color={color} />}
-        <Text variant={isSelected ? 'captionStrong' : 'caption'} color={color}>
+        <Text variant={isSelected ? 'captionStrong' : 'caption'} color={color} style={styles.label}>
           {label}
         </Text>
         {!isToggle && <Icon source={chevronDown} size={16} color={color} />}
@@ -37,7 +37,8 @@ export function Chip({label, isSelected, kind = 'toggle', onPress}: ChipProps) {
 }
 
 const useStyles = createThemedStyles(palette => ({
-  target: {minHeight: MIN_TARGET_SIZE, justifyContent: 'center'},
+  label: {flexShrink: 1},
+  target: {maxWidth: '100%', minHeight: MIN_TARGET_SIZE, justifyContent: 'center'},
   chip: {
     minHeight: 34,
     paddingHorizontal: 12,

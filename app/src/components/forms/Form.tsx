@@ -1,11 +1,10 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {FormikProvider, type FormikContextType} from 'formik';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {useConfirm} from '../overlays/ConfirmProvider';
 import {ScrollBody} from '../screen/Body';
 import {Footer} from '../screen/Footer';
 import {Text} from '../Text';
 import {SubmitButton} from './SubmitButton';
+import {useDiscardGuard} from './useDiscardGuard';
 
 interface FormProps<Values> extends PropsWithChildren {
   /** The result of `useForm`. */
@@ -26,20 +25,9 @@ export function Form<Values>({
   footerContent,
   children,
 }: FormProps<Values>) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-
-  usePreventRemove(form.dirty && !form.isSubmitting, async ({data}) => {
-    const isConfirmed = await confirm({
-      title: 'Discard your changes?',
-      message: "What you entered here hasn't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useDiscardGuard(form.dirty && !form.isSubmitting, {
+    title: 'Discard your changes?',
+    message: "What you entered here hasn't been saved.",
   });
 
   return (
