@@ -1,12 +1,30 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {act, screen, userEvent} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {buildGame, IDS} from '../support/fixtures';
 import {renderApp} from '../support/renderApp';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: {open: jest.fn()},
+}));
 
 const LEAGUE_PATH = `/admin/leagues/${IDS.league}`;
 const GAME_PATH = `/admin/games/${IDS.game}`;
 const EMPTY_BRACKET = {roundNames: [], seededTeamIds: [], games: [], championTeamId: null};
 
 const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, {name}));
+
+async function pickDate(buttonName, date) {
+  await pressControl('button', buttonName);
+  const picker = Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker;
+  const [{onValueChange}] = picker.mock.lastCall;
+  await act(async () => onValueChange({}, date));
+  if (Platform.OS === 'ios') {
+    await pressControl('button', 'Done');
+  }
+}
 
 test.each([
   ['PostGame', `${LEAGUE_PATH}/post-game`, 'Fieldhouse'],
@@ -31,6 +49,17 @@ test('a move to an offered venue keeps the stored start time', async () => {
   expect(server.listBodies('PATCH /games/:id')).toMatchObject([
     {venue: 'Fieldhouse', startsAt: buildGame().startsAt},
   ]);
+});
+
+test("a move sends the date and time from the platform's pickers", async () => {
+  const {server} = await renderApp(`${GAME_PATH}/move`);
+  const expected = new Date(2030, 2, 7, 19, 30);
+  await pickDate(/^Date:/, expected);
+  await pickDate(/^Start time:/, expected);
+  await pressControl('button', 'Move game');
+
+  await screen.findByText('Moved the game.');
+  expect(server.listBodies('PATCH /games/:id')).toMatchObject([{startsAt: expected.toISOString()}]);
 });
 
 test('a complete plan leads to its preview', async () => {

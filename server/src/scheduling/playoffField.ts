@@ -1,5 +1,6 @@
 import type {PlayoffField} from '@pinnie/contract/brackets';
-import {orderBy} from 'es-toolkit';
+import type {Standing} from '@pinnie/contract/standings';
+import {groupBy, orderBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Database, Row} from '../db/database';
 import {ROW_COUNT} from '../db/expressions';
@@ -35,6 +36,20 @@ export function listPlayoffs(db: Database, league: Row<'leagues'>) {
     .execute();
 }
 
+/**
+ * Lists each division's best row, then each second best, and so on. Divisions can differ in size, so
+ * rows of the same position are compared by points per game.
+ */
+function interleaveDivisions(standings: Standing[]): Standing[] {
+  const divisions = Object.values(groupBy(standings, row => row.divisionId ?? 'none'));
+  const entries = divisions.flatMap(rows => rows.map((row, position) => ({row, position})));
+  return orderBy(
+    entries,
+    ['position', ({row}) => row.pts / Math.max(row.gp, 1), ({row}) => row.diff],
+    ['asc', 'desc', 'desc'],
+  ).map(entry => entry.row);
+}
+
 export async function getPlayoffField(
   db: Database,
   scope: Scope,
@@ -56,11 +71,8 @@ export async function getPlayoffField(
   const eligibleIds = new Set(eligibleTeams.map(team => team.teamId));
   const seededIds = new Set(playoffs.flatMap(tournament => tournament.teamIds));
   return {
-    // Divisions can differ in size, so teams of equal rank are compared by points per game.
-    teams: orderBy(
+    teams: interleaveDivisions(
       standings.filter(({teamId}) => eligibleIds.has(teamId) && !seededIds.has(teamId)),
-      ['rank', row => row.pts / Math.max(row.gp, 1), 'diff'],
-      ['asc', 'desc', 'desc'],
     ),
     unscoredGameCount,
     existingPlayoffs: playoffs.map(({id, name}) => ({id, name})),

@@ -46,6 +46,14 @@ test('divisions are interleaved by rank', async () => {
   expect(await listFieldNames()).toEqual(['Dogs', 'Bees', 'Cats', 'Ants']);
 });
 
+test("a withdrawn leader's seed passes to the next team of its division", async () => {
+  const {league, listFieldNames} = await createSeason();
+  await createDivision(server, league, 'East', ['Ants', 'Bees']);
+  await createDivision(server, league, 'West', ['Cats', 'Dogs']);
+  await updateRegistrations(server, [league.teams.Bees], {status: 'withdrawn'});
+  expect(await listFieldNames()).toEqual(['Dogs', 'Ants', 'Cats']);
+});
+
 test('the field counts the games that have no result', async () => {
   const {league, getField} = await createSeason();
   await league.postGame('Ants', 'Bees');

@@ -5,13 +5,16 @@ import {formatCount} from '@pinnie/contract/wording';
 import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {GameCard} from '../../components/games/GameCard';
+import {Notice} from '../../components/Notice';
 import {EmptyState} from '../../components/screen/EmptyState';
 import {Section} from '../../components/Section';
+import {useNow} from '../../utils/useNow';
 
 const PAGE_SIZE = 20;
 
 export function AffectedGames({games}: {games: Game[]}) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const now = useNow();
   if (games.length === 0) {
     return (
       <EmptyState
@@ -23,6 +26,12 @@ export function AffectedGames({games}: {games: Game[]}) {
   }
   return (
     <Section title={`${formatCount(games.length, 'game')} affected`} icon={weatherPouring}>
+      {games.some(game => game.startsAt !== null && Date.parse(game.startsAt) < now) && (
+        <Notice
+          tone="warning"
+          message="Some start times have passed. Enter the score of any game that was played, and it stays as it is."
+        />
+      )}
       {games.slice(0, visibleCount).map(game => (
         <GameCard key={game.id} game={game} showsLeague destination={null} />
       ))}
