@@ -3,6 +3,9 @@ import {IDS} from '../support/fixtures';
 import {renderApp} from '../support/renderApp';
 import {ANNOUNCEMENT, SPORT} from '../support/routes/consoleRoutes';
 
+// On Android the picker needs its native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 test.each([
   ['/', /3 teams to approve/],
   ['/', ANNOUNCEMENT.title],

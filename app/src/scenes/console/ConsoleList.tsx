@@ -4,6 +4,7 @@ import type {League} from '@pinnie/contract/leagues';
 import {normalizeName} from '@pinnie/contract/names';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {FilterChip} from '../../components/FilterChip';
@@ -37,16 +38,18 @@ function LeagueRow({league}: {league: League}) {
       <Row gap={12}>
         <SportTile icon={league.sportIcon} />
         <Column grow gap={2}>
-          <Text variant="bodyStrong">{league.name}</Text>
           <Row wrap gap={4} justify="space-between">
-            <Text variant="caption" color="muted">
-              {joinCaption(
-                LEAGUE_TYPE_LABELS[league.type],
-                `${league.teamCount} of ${league.maxTeams} teams`,
-              )}
+            <Text variant="bodyStrong" style={styles.name}>
+              {league.name}
             </Text>
             <Badge {...getLeagueBadge(league)} />
           </Row>
+          <Text variant="caption" color="muted">
+            {joinCaption(
+              LEAGUE_TYPE_LABELS[league.type],
+              `${league.teamCount} of ${league.maxTeams} teams`,
+            )}
+          </Text>
         </Column>
       </Row>
     </Card>
@@ -119,3 +122,5 @@ export function ConsoleList({leagues, tasks, search}: ConsoleListProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({name: {flexShrink: 1}});
