@@ -130,6 +130,20 @@ test.describe('with a provider', () => {
     expect((await authorize(otherCampus.admin.email)).params).toEqual({error: 'emailRejected'});
   });
 
+  test('a failed code exchange returns to the app with an error', async ({
+    stack,
+    campus,
+    authorize,
+  }) => {
+    await stack.db
+      .updateTable('oidcProviders')
+      .set({clientSecret: 'outdated'})
+      .where('domain', '=', campus.domain)
+      .execute();
+
+    expect((await authorize()).params).toEqual({error: 'providerFailed'});
+  });
+
   test('a return address outside the allowlist is refused', async ({stack, campus, visitor}) => {
     const request = {email: campus.admin.email, returnUrl: `${stack.origin}/elsewhere/sign-in`};
 

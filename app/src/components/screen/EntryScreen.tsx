@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.scoreboard,
   },
   panel: {flexGrow: 1},
-  widePanel: {flex: 3},
+  widePanel: {flexGrow: 3, flexBasis: 0},
   form: {width: '100%', maxWidth: 440, alignSelf: 'center', gap: 16, padding: 24},
   wideForm: {flexGrow: 1, justifyContent: 'center'},
 }));

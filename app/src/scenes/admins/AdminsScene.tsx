@@ -20,7 +20,7 @@ import {formatEmail} from '../../utils/formatEmail';
 
 function AdminRow({admin}: {admin: Required<Schoolmate>}) {
   const isSelf = useCurrentUser().id === admin.id;
-  const name = admin.displayName || admin.email;
+  const name = admin.displayName || formatEmail(admin.email);
   const confirm = useConfirm();
   const [removeAdmin] = useRemoveAdminMutation();
   const [saveRemoval, isRemoving] = useSave(async () => {
