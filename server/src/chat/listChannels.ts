@@ -23,6 +23,9 @@ const MEMBER_COUNT = sql<number | null>`case when teams.id is not null then (
 
 /** Returns team chats by name, then league channels with the latest league first. */
 export async function listChannels(db: Database, userId: string): Promise<Channel[]> {
+  // With `in`, the planner overestimates the row count enough to JIT-compile the query, which takes
+  // far longer than running it.
+  const channelIds = sql<string[]>`array(${selectAccessibleChannelIds(db, userId)})`;
   const rows = await db
     .selectFrom('channels')
     .leftJoin('teams', 'teams.id', 'channels.teamId')
@@ -48,7 +51,7 @@ export async function listChannels(db: Database, userId: string): Promise<Channe
       sql<string>`${LAST_READ_SEQUENCE}::text`.as('lastReadId'),
       UNREAD_COUNT.as('unreadCount'),
     ])
-    .where('channels.id', 'in', selectAccessibleChannelIds(db, userId))
+    .where('channels.id', '=', eb => eb.fn.any(channelIds))
     .orderBy('teams.name')
     .orderBy('leagues.regCloses', 'desc')
     .orderBy('leagues.name')

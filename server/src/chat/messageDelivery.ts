@@ -50,11 +50,22 @@ export function startMessageDelivery({db, events, sockets}: RouteContext) {
     sendFrame(otherMembers, {type: 'channelActivity', message});
   }
 
+  /** When `deliver` fails, the sockets that joined the channel are told to refetch it. */
+  async function enqueueDelivery(channelId: string, deliver: () => Promise<void>): Promise<void> {
+    try {
+      await enqueueTask(channelId, deliver);
+    } catch (error) {
+      const subscribers = sockets.listAll().filter(connection => hasJoined(connection, channelId));
+      sendFrame(subscribers, {type: 'changed', resources: [{type: 'Messages', id: channelId}]});
+      throw error;
+    }
+  }
+
   events.subscribe('messagePosted', event =>
-    enqueueTask(event.channelId, () => deliverMessage(event)),
+    enqueueDelivery(event.channelId, () => deliverMessage(event)),
   );
   events.subscribe('messageDeleted', event =>
-    enqueueTask(event.channelId, async () =>
+    enqueueDelivery(event.channelId, async () =>
       sendFrame(await listRecipients(event.channelId), event),
     ),
   );

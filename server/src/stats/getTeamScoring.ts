@@ -1,7 +1,8 @@
 import type {TeamScoring} from '@pinnie/contract/stats';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
-import {requireLeague, requireTeam, type Scope} from '../schools/scope';
+import {NotFoundError} from '../http/errors';
+import {requireLeague, type Scope} from '../schools/scope';
 import {getTeamGame} from '../standings/rankTeams';
 import {selectFinalGames} from './queries';
 import {summarizeScoring} from './statFigures';
@@ -12,7 +13,14 @@ export async function getTeamScoring(
   leagueId: string,
   teamId: string,
 ): Promise<TeamScoring> {
-  await Promise.all([requireLeague(db, scope, leagueId), requireTeam(db, scope, teamId)]);
+  await requireLeague(db, scope, leagueId);
+  // Unlike `requireTeam`, this accepts a deleted team, whose results stay in its leagues.
+  await db
+    .selectFrom('teams')
+    .select('id')
+    .where(eb => eb.and({id: teamId, schoolId: scope.schoolId}))
+    .executeTakeFirstOrThrow(() => new NotFoundError('team'));
+
   const opponentId = sql<string>`coalesce(nullif(home_team_id, ${teamId}), away_team_id)`;
   const rows = await selectFinalGames(db, leagueId)
     .innerJoin('teams', join => join.on('teams.id', '=', opponentId))

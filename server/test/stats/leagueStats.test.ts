@@ -99,6 +99,16 @@ test("a team's scoring lists home and away games from its own side", async () =>
   });
 });
 
+test('a deleted team keeps its scoring', async () => {
+  const {league, striker, winger} = await createSeasonWithStats(campus);
+
+  await winger.delete('/me');
+  await striker.delete('/me');
+
+  const {scored} = await campus.admin.get(getScoringPath(league, league.teams.Ants));
+  expect(scored.total).toBe(6);
+});
+
 test('stats answer 404 to another school', async () => {
   const {league, striker} = season;
   const {admin} = await createCampus(server);
