@@ -45,3 +45,14 @@ test("a leader's row opens their season line, without their email", async ({camp
   await expect(getText(page, striker.email)).toBeHidden();
   expect(await listAccessibilityViolations(page)).toEqual([]);
 });
+
+test('Team detail shows the record and the scoring chart', async ({campus, openApp}) => {
+  const {league, striker} = await createSeasonWithStats(campus);
+
+  const page = await openApp(striker, `/teams/${league.teams.Ants.id}`);
+
+  await expect(page.getByRole('img', {name: '50% of games won'})).toBeVisible();
+  await expect(getText(page, '6 scored · 5 conceded')).toBeVisible();
+  const chart = page.getByRole('img', {name: 'Scores by game: 5–3 against Bees, 1–2 against Bees'});
+  await expect(chart.getByText(/^\d$/)).toHaveCount(4);
+});

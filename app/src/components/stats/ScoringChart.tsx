@@ -4,6 +4,9 @@ import {usePalette} from '../../styles/theme';
 import {FONTS} from '../../styles/typography';
 import {getInitials} from '../../utils/text';
 
+// Leaves space for the value label above the tallest bar.
+const Y_DOMAIN_FACTOR = 1.2;
+
 interface ScoringChartProps {
   games: TeamScoring['games'];
   width: number;
@@ -12,6 +15,7 @@ interface ScoringChartProps {
 
 export default function ScoringChart({games, width, height}: ScoringChartProps) {
   const palette = usePalette();
+  const highestScore = Math.max(1, ...games.flatMap(game => [game.scored, game.conceded]));
   return (
     <BarChart
       data={games}
@@ -22,6 +26,8 @@ export default function ScoringChart({games, width, height}: ScoringChartProps) 
       ]}
       width={width}
       height={height}
+      yDomain={[0, highestScore * Y_DOMAIN_FACTOR]}
+      showHorizontalGridLines={false}
       barRadius={3}
       legend={false}
       showYAxisLabels={false}
@@ -31,7 +37,6 @@ export default function ScoringChart({games, width, height}: ScoringChartProps) 
       theme={{
         background: palette.card,
         plotBackground: palette.card,
-        grid: palette.line,
         axis: palette.line,
         text: palette.text,
         mutedText: palette.muted,

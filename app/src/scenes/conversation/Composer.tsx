@@ -2,7 +2,7 @@ import sendIcon from '@iconify-icons/mdi/send';
 import {CHAT_LIMITS, type Channel} from '@pinnie/contract/chat';
 import {formatCount} from '@pinnie/contract/wording';
 import {nanoid} from '@reduxjs/toolkit';
-import {useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {Row} from '../../components/Flex';
 import {Input} from '../../components/forms/Input';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
@@ -27,8 +27,14 @@ export function Composer({channel, onSent}: {channel: Channel; onSent(): void}) 
   const [draft, setDraft] = useState('');
   // The server may have stored a message whose send failed, so a retry reuses its `requestId`.
   const unacknowledgedRequestIds = useRef(new Map<string, string>());
+  // The toast's Retry outlives the render that created it, and must send the current draft.
+  const draftRef = useRef(draft);
+  useLayoutEffect(() => {
+    draftRef.current = draft;
+  }, [draft]);
 
-  const [sendText, isSending] = useSave(async (text: string) => {
+  const [sendDraft, isSending] = useSave(async () => {
+    const text = draftRef.current;
     const body = text.trim();
     const requestId = unacknowledgedRequestIds.current.get(body) ?? nanoid();
     unacknowledgedRequestIds.current.set(body, requestId);
@@ -45,7 +51,7 @@ export function Composer({channel, onSent}: {channel: Channel; onSent(): void}) 
 
   function submitDraft() {
     if (canSend && !isOffline) {
-      sendText(draft);
+      sendDraft();
     }
   }
 

@@ -13,6 +13,7 @@ import {useLoadOlderMessagesMutation} from '../../repositories/conversations';
 import {useCurrentUser} from '../../repositories/currentUser';
 import {READABLE_WIDTH, SCREEN_PADDING} from '../../styles/layout';
 import {joinCaption} from '../../utils/text';
+import {invertedListProps} from './invertedListProps';
 import {getMessageLayout} from './messageLayout';
 import {MessageRow} from './MessageRow';
 import {useReadMarker} from './useReadMarker';
@@ -62,7 +63,6 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
     <Column grow>
       <FlatList
         ref={listRef}
-        inverted
         role="log"
         aria-label="Messages"
         tabIndex={0}
@@ -102,6 +102,7 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
         windowSize={9}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...invertedListProps}
       />
       {!isAtLatestMessage && (
         <IconButton
@@ -110,7 +111,7 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
             'Jump to the latest message',
             channel.unreadCount > 0 && `${channel.unreadCount} unread`,
           )}
-          variant="secondary"
+          variant="primary"
           onPress={onJumpToLatest}
           style={styles.jumpButton}>
           <CountBadge count={channel.unreadCount} style={styles.unreadBadge} />

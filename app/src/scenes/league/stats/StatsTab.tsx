@@ -20,7 +20,7 @@ const MEASURES: Choice<StatMeasure>[] = [
   {value: 'perGame', label: 'Per game'},
 ];
 
-function StatsContent({leaderboards, teams}: LeagueStats) {
+function StatsContent({leagueId, leaderboards, teams}: LeagueStats & {leagueId: string}) {
   const [measure, setMeasure] = useState<StatMeasure>('total');
   const nonEmptyLeaderboards = leaderboards.filter(({total}) => total.length > 0);
   const hasPlayerStats = nonEmptyLeaderboards.length > 0;
@@ -39,6 +39,7 @@ function StatsContent({leaderboards, teams}: LeagueStats) {
         <LeaderboardSection key={leaderboard.key} leaderboard={leaderboard} measure={measure} />
       ))}
       <TeamStatsSection
+        leagueId={leagueId}
         title="Team scoring"
         icon={scoreboardOutline}
         teams={teamScoring}
@@ -46,6 +47,7 @@ function StatsContent({leaderboards, teams}: LeagueStats) {
       />
       {hasPlayerStats && (
         <TeamStatsSection
+          leagueId={leagueId}
           title="Team stats"
           icon={accountGroupOutline}
           teams={teams}
@@ -67,7 +69,7 @@ export function StatsTab({league}: {league: League}) {
     <QueryView query={useGetLeagueStatsQuery(league.id)}>
       {stats =>
         stats.teams.length > 0 ? (
-          <StatsContent {...stats} />
+          <StatsContent leagueId={league.id} {...stats} />
         ) : (
           <EmptyState
             icon={chartBoxOutline}

@@ -11,6 +11,7 @@ import {StatTable} from '../../../components/StatTable';
 import {capitalizeFirst} from '../../../utils/text';
 
 interface TeamStatsSectionProps {
+  leagueId: string;
   title: string;
   icon: IconSource;
   /** Each entry of `stats` is a column. Rows are sorted by the first, descending. */
@@ -18,7 +19,7 @@ interface TeamStatsSectionProps {
   measure: StatMeasure;
 }
 
-export function TeamStatsSection({title, icon, teams, measure}: TeamStatsSectionProps) {
+export function TeamStatsSection({leagueId, title, icon, teams, measure}: TeamStatsSectionProps) {
   const navigation = useNavigation();
   const rows = orderBy(teams, [team => team.stats[0]?.[measure]], ['desc']).map(
     ({teamId, teamName, gamesPlayed, stats}) => ({
@@ -27,7 +28,7 @@ export function TeamStatsSection({title, icon, teams, measure}: TeamStatsSection
       caption: formatCount(gamesPlayed, 'game'),
       leading: <Crest teamId={teamId} name={teamName} size={32} />,
       values: stats.map(figure => formatFigure(figure, measure)),
-      onPress: () => navigation.navigate('Team', {teamId}),
+      onPress: () => navigation.navigate('Team', {teamId, leagueId}),
     }),
   );
   const headings = teams[0]?.stats.map(({key}) => capitalizeFirst(key)) ?? [];

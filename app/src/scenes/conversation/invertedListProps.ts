@@ -1,0 +1,2 @@
+/** Anchors a list at its bottom edge, where its first item is drawn. */
+export const invertedListProps = {inverted: true};
