@@ -13,7 +13,7 @@ import {getStartTime} from './relativeDates';
 const TEAM_NAMES = [
   'Blitz Scholars',
   'Hail Marys',
-  'The Dean’s List',
+  "The Dean's List",
   'Fourth and Long',
   'Gap Year',
   'Study Break',
