@@ -1,5 +1,6 @@
 import {CamelCasePlugin, Kysely, PostgresDialect, type Selectable, type Transaction} from 'kysely';
 import pg from 'pg';
+import {createPreparingPool} from './preparingPool';
 import type {AccountTables} from './tables/accounts';
 import type {ChatTables} from './tables/chat';
 import type {GameTables} from './tables/games';
@@ -19,7 +20,9 @@ export interface DatabaseConnection {
   pool: pg.Pool;
 }
 
-const POOL_SIZE = 16;
+const MAX_CONNECTIONS = 10;
+// Connections that stay open keep their prepared statements.
+const MIN_CONNECTIONS = 4;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 // Dates and times stay in the API's string formats. pg would parse a `date` as local midnight.
@@ -31,7 +34,10 @@ export function connectDatabase(connectionString: string): DatabaseConnection {
   const pool = new pg.Pool({
     connectionString,
     types,
-    max: POOL_SIZE,
+    min: MIN_CONNECTIONS,
+    max: MAX_CONNECTIONS,
+    // JIT compilation takes far longer than any of these queries runs.
+    options: '-c jit=off',
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
@@ -41,7 +47,7 @@ export function connectDatabase(connectionString: string): DatabaseConnection {
   pool.on('error', ignoreError).on('connect', client => client.on('error', ignoreError));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createPreparingPool(pool)}),
     plugins: [new CamelCasePlugin()],
   });
   return {db, pool};
