@@ -1,6 +1,6 @@
 import type {PushNotification} from '@pinnie/contract/notifications';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {uniqBy} from 'es-toolkit/array';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {AppState} from 'react-native';
 import {isAppFocused} from './appFocus';
 import type {DevicePushGateway, NotificationAlert} from './devicePushGateway';

@@ -6,19 +6,21 @@ import {selectGames} from '../games/queries';
 import {requireLeague, type Scope} from '../schools/scope';
 
 export async function getBracket(db: Database, scope: Scope, leagueId: string): Promise<Bracket> {
-  await requireLeague(db, scope, leagueId);
-  const rows = await selectGames(db, scope)
-    .where('leagueId', '=', leagueId)
-    .orderBy('round')
-    .orderBy('bracketSlot')
-    .execute();
-  const seeds = await db
-    .selectFrom('registrations')
-    .select('teamId')
-    .where('leagueId', '=', leagueId)
-    .where('seed', 'is not', null)
-    .orderBy('seed')
-    .execute();
+  const [rows, seeds] = await Promise.all([
+    selectGames(db, scope)
+      .where('leagueId', '=', leagueId)
+      .orderBy('round')
+      .orderBy('bracketSlot')
+      .execute(),
+    db
+      .selectFrom('registrations')
+      .select('teamId')
+      .where('leagueId', '=', leagueId)
+      .where('seed', 'is not', null)
+      .orderBy('seed')
+      .execute(),
+    requireLeague(db, scope, leagueId),
+  ]);
   const games = rows.map(presentGame);
   const final = games.findLast(game => game.bracketSlot !== null);
   const roundCount = final?.round ?? 0;

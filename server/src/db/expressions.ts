@@ -6,9 +6,9 @@ export const NOW = sql<string>`now()`;
 /** `count(*)` as an integer; pg returns a `bigint` as a string. */
 export const ROW_COUNT = sql<number>`count(*)::integer`;
 
-/** The database's current time plus `seconds`, which may be negative. */
+/** The start of the current statement plus `seconds`, which may be negative. */
 export function addSecondsToNow(seconds: number) {
-  return sql<string>`now() + make_interval(secs => ${seconds})`;
+  return sql<string>`statement_timestamp() + make_interval(secs => ${seconds})`;
 }
 
 /** Blocks until no other transaction holds the advisory lock named `key`. */

@@ -45,12 +45,32 @@ function getDisplayNames({
 
 /** Converts a row of `selectGames` to the API's model. */
 export function presentGame(row: GameRow): Game {
-  const {bracketRoundCount, homeTeamName, awayTeamName, ...columns} = row;
+  const {homeName, awayName, roundName, bracketLabel} = getDisplayNames(row);
   const [firstForfeitId = null, secondForfeitId] = row.forfeitTeamIds;
   return {
-    ...columns,
-    ...getDisplayNames(row),
+    id: row.id,
+    leagueId: row.leagueId,
+    leagueName: row.leagueName,
+    homeTeamId: row.homeTeamId,
+    awayTeamId: row.awayTeamId,
+    homeName,
+    awayName,
+    startsAt: row.startsAt,
+    venue: row.venue,
+    status: row.status,
+    homeScore: row.homeScore,
+    awayScore: row.awayScore,
+    forfeitTeamIds: row.forfeitTeamIds,
     forfeitTeamId: secondForfeitId ? null : firstForfeitId,
     winnerTeamId: getWinnerId(row),
+    round: row.round,
+    roundName,
+    bracketSlot: row.bracketSlot,
+    bracketLabel,
+    nextGameId: row.nextGameId,
+    movedAt: row.movedAt,
+    changeReason: row.changeReason,
+    version: row.version,
+    updatedAt: row.updatedAt,
   };
 }

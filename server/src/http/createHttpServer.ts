@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import {LIMITS} from '@pinnie/contract/limits';
@@ -10,6 +9,7 @@ import type {ServerSettings} from '../settings';
 import type {Api} from './api';
 import {handleError} from './errorHandler';
 import {BadRequestError, RateLimitError} from './errors';
+import {registerSecurityHeaders} from './securityHeaders';
 import {compileValidator, type YupTypeProvider} from './validation';
 
 // Smaller bodies fit in TCP's initial congestion window, so compression saves no round trip.
@@ -42,20 +42,7 @@ export async function createHttpServer(settings: ServerSettings): Promise<Api> {
     done();
   });
 
-  await server.register(helmet, {
-    // The school's sign-in runs in a popup that reports back through `window.opener`.
-    crossOriginOpenerPolicy: false,
-    crossOriginResourcePolicy: {policy: 'same-site'},
-    contentSecurityPolicy: {
-      directives: {
-        connectSrc: ["'self'", 'blob:', 'data:', settings.publicUrl.replace(/^http/, 'ws')],
-        fontSrc: ["'self'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  registerSecurityHeaders(server, settings.publicUrl);
   await server.register(cors, {
     origin: settings.allowedOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -4,7 +4,6 @@ import {Logger, run, type Task} from 'graphile-worker';
 import type pg from 'pg';
 import {emailDueNotifications, type EmailDependencies} from './emailDelivery';
 import {pushPendingNotifications} from './pushDelivery';
-import {EMAIL_DELAY_SECONDS} from './queueNotifications';
 
 /**
  * Runs `task` for each job named `taskName`, at start-up, and once a minute. Pending work is
@@ -33,14 +32,7 @@ export async function startDeliveryWorker(
 ) {
   const {db, pushGateway, log} = dependencies;
   const runners = await Promise.all([
-    startRunner(pool, log, 'pushNotifications', async (_payload, {addJob}) => {
-      await pushPendingNotifications(db, pushGateway);
-      await addJob(
-        'emailNotifications',
-        {},
-        {runAt: new Date(Date.now() + EMAIL_DELAY_SECONDS * 1000)},
-      );
-    }),
+    startRunner(pool, log, 'pushNotifications', () => pushPendingNotifications(db, pushGateway)),
     startRunner(pool, log, 'emailNotifications', () => emailDueNotifications(dependencies)),
   ]);
   return {stop: () => Promise.all(runners.map(runner => runner.stop()))};

@@ -1,16 +1,23 @@
 import type {PushSender} from '@pinnie/contract/pushGateway';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
-import {acquireLock} from '../db/expressions';
+import {addSecondsToNow} from '../db/expressions';
 import {NOTIFICATION_COLUMNS} from './inbox';
+import {EMAIL_DELAY_SECONDS} from './queueNotifications';
 
 const PAGE_SIZE = 200;
+
+async function scheduleEmailJob(db: Database): Promise<void> {
+  const runAt = addSecondsToNow(EMAIL_DELAY_SECONDS);
+  await sql`select id from graphile_worker.add_job('emailNotifications', run_at => ${runAt})`.execute(
+    db,
+  );
+}
 
 /** Returns the number pushed. A crash rolls back `isPushed`, and devices ignore the repeats. */
 function pushNextPage(db: Database, pushGateway: PushSender): Promise<number> {
   return db.transaction().execute(async trx => {
-    // One sender at a time keeps a correction from overtaking the result that it corrects.
-    await acquireLock(trx, 'push-notifications');
+    // Other senders wait on these row locks, so a correction cannot overtake its result.
     const notifications = await trx
       .updateTable('notifications')
       .set({isPushed: true})
@@ -20,7 +27,8 @@ function pushNextPage(db: Database, pushGateway: PushSender): Promise<number> {
           .select('id')
           .where(sql<boolean>`not is_pushed`)
           .orderBy('id')
-          .limit(PAGE_SIZE),
+          .limit(PAGE_SIZE)
+          .forNoKeyUpdate(),
       )
       .returning([
         ...NOTIFICATION_COLUMNS,
@@ -34,6 +42,9 @@ function pushNextPage(db: Database, pushGateway: PushSender): Promise<number> {
     notifications.sort((first, second) => Number(first.id) - Number(second.id));
     for (const {userIds, kind, text, ...details} of notifications) {
       await pushGateway.send(userIds, kind, text, details);
+    }
+    if (notifications.length > 0) {
+      await scheduleEmailJob(trx);
     }
     return notifications.length;
   });

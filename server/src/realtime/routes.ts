@@ -1,4 +1,3 @@
-import {on} from 'node:events';
 import type {WebSocket} from 'ws';
 import {object} from 'yup';
 import type {RouteContext} from '../context';
@@ -6,13 +5,28 @@ import type {Api} from '../http/api';
 import {sendFrame} from './socketRegistry';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
-// The socket is paused while this many of its frames wait to be handled.
-const MAX_QUEUED_FRAMES = 16;
+
+/** Handles frames one at a time, and pauses the socket meanwhile so that a flood cannot queue up. */
+function consumeFrames(socket: WebSocket, handleFrame: (payload: string) => Promise<void>): void {
+  let lastFrame = Promise.resolve();
+  let pendingCount = 0;
+  socket.on('message', payload => {
+    pendingCount += 1;
+    socket.pause();
+    lastFrame = lastFrame.then(async () => {
+      await handleFrame(String(payload));
+      pendingCount -= 1;
+      if (pendingCount === 0) {
+        socket.resume();
+      }
+    });
+  });
+}
 
 export function registerSocketRoutes(api: Api, {events, sockets, frames}: RouteContext): void {
   const awaitingPong = new WeakSet<WebSocket>();
 
-  api.get('/ws', {websocket: true}, async (socket, {session, viewer}) => {
+  api.get('/ws', {websocket: true}, (socket, {session, viewer}) => {
     const connection = {
       socket,
       sessionId: session.sessionId,
@@ -21,12 +35,7 @@ export function registerSocketRoutes(api: Api, {events, sockets, frames}: RouteC
     };
     sockets.add(connection);
     socket.on('pong', () => awaitingPong.delete(socket));
-    for await (const [payload] of on(socket, 'message', {
-      close: ['close'],
-      highWaterMark: MAX_QUEUED_FRAMES,
-    })) {
-      await frames.dispatch(connection, String(payload));
-    }
+    consumeFrames(socket, payload => frames.dispatch(connection, payload));
   });
 
   // Browsers and React Native cannot send protocol-level pings, so apps probe with a frame.

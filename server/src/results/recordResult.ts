@@ -3,36 +3,17 @@ import {hasResult} from '@pinnie/contract/outcomes';
 import type {ResultRequest} from '@pinnie/contract/results';
 import type {GameChange} from '../brackets/advanceWinner';
 import type {Database, DatabaseTransaction, Row} from '../db/database';
-import {NOW} from '../db/expressions';
 import {publishGameChanges} from '../games/gameEvents';
-import {pickOutcome} from '../games/outcomes';
-import {presentGame, type GameRow} from '../games/presentGame';
+import {presentGame} from '../games/presentGame';
 import type {Viewer} from '../http/viewer';
 import {setLeagueStatus} from '../leagues/leagueStatus';
 import {queueNotifications} from '../notifications/queueNotifications';
 import {lockLeagueOfGame} from '../schools/scope';
 import {assertResetConfirmed, assertVersionCurrent} from './confirmations';
-import {buildHistoryRows} from './history';
 import {loadResultContext} from './loadResultContext';
 import {planResult} from './planResult';
 import {draftResultNotifications} from './resultNotifications';
-
-async function saveGame(trx: DatabaseTransaction, game: GameRow): Promise<GameRow> {
-  const {homeTeamId, awayTeamId} = game;
-  const generated = await trx
-    .updateTable('games')
-    .set({...pickOutcome(game), homeTeamId, awayTeamId, version: game.version + 1, updatedAt: NOW})
-    .where('id', '=', game.id)
-    .returning(['version', 'updatedAt'])
-    .executeTakeFirstOrThrow();
-  return {...game, ...generated};
-}
-
-/** Saves a bracket game whose teams changed. Its stat lines belonged to the earlier matchup. */
-async function saveLaterGame(trx: DatabaseTransaction, game: GameRow): Promise<void> {
-  await saveGame(trx, game);
-  await trx.deleteFrom('statLines').where('gameId', '=', game.id).execute();
-}
+import {saveChanges} from './saveChanges';
 
 /** The final's result completes a tournament, and losing that result makes it active again. */
 async function updateTournamentStatus(
@@ -56,19 +37,14 @@ export async function recordResultInTransaction(
   const league = await lockLeagueOfGame(trx, viewer, gameId);
   const context = await loadResultContext(trx, viewer, league, gameId);
   const changes = planResult(context, request);
-  const [requestedChange, ...laterChanges] = changes;
   // A retry after a lost reply names an old version, so this check precedes the version check.
-  if (!requestedChange) {
+  if (changes.length === 0) {
     return presentGame(context.game);
   }
   await assertVersionCurrent(trx, context.game, request);
   assertResetConfirmed(changes, request);
 
-  const savedGame = await saveGame(trx, requestedChange.after);
-  for (const {after} of laterChanges) {
-    await saveLaterGame(trx, after);
-  }
-  await trx.insertInto('gameHistory').values(buildHistoryRows(changes, viewer.userId)).execute();
+  const [savedGame = context.game] = await saveChanges(trx, changes, viewer.userId);
   await updateTournamentStatus(trx, league, changes);
   await queueNotifications(trx, draftResultNotifications(changes));
   await publishGameChanges(

@@ -12,7 +12,7 @@ export function listAdmins(db: Database, schoolId: string): Promise<Required<Sch
     .selectFrom('users')
     .select(['id', 'displayName', 'photoUrl', 'isAdmin', 'email'])
     .where('schoolId', '=', schoolId)
-    .where('isAdmin', '=', true)
+    .where(eb => eb.ref('isAdmin'))
     .orderBy('searchName')
     .orderBy('email')
     .execute();

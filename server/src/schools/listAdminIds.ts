@@ -5,7 +5,7 @@ export async function listAdminIds(db: Database, schoolId: string): Promise<stri
     .selectFrom('users')
     .select('id')
     .where('schoolId', '=', schoolId)
-    .where('isAdmin', '=', true)
+    .where(eb => eb.ref('isAdmin'))
     .execute();
   return admins.map(admin => admin.id);
 }

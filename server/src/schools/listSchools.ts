@@ -24,7 +24,7 @@ export function listSchools(db: Database) {
           .selectFrom('users')
           .select('email')
           .whereRef('schoolId', '=', 'schools.id')
-          .where('isAdmin', '=', true)
+          .where(eb => eb.ref('isAdmin'))
           .orderBy('email'),
       ).as('admins'),
     ])

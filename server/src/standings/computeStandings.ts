@@ -25,7 +25,7 @@ export function computeStandings(season: Season): Standing[] {
   const previousRanks = new Map(previousRows.map(row => [row.teamId, row.rank]));
 
   return rankTeams(season.teams, games, season).map(row => ({
-    ...row,
     movement: (previousRanks.get(row.teamId) ?? row.rank) - row.rank,
+    ...row,
   }));
 }

@@ -27,31 +27,48 @@ function selectRankedTeams(db: Database, leagueId: string) {
     );
 }
 
-function selectPlayedGames(db: Database, leagueId: string, excludedGameId: string | null) {
-  return db
-    .selectFrom('games')
-    .select([
-      'homeTeamId',
-      'awayTeamId',
-      'homeScore',
-      'awayScore',
-      'forfeitTeamIds',
-      sql<number>`date_part('epoch', least(starts_at, updated_at)) * 1000`.as('playedAtMs'),
-    ])
-    .where('leagueId', '=', leagueId)
-    .where('games.status', 'in', ['final', 'forfeit'])
-    .where('games.id', 'is distinct from', excludedGameId)
-    .$narrowType<PlayedGame>();
+type PlayedGameTuple = [
+  homeTeamId: string,
+  awayTeamId: string,
+  homeScore: number,
+  awayScore: number,
+  forfeitTeamIds: string[] | null,
+  playedAtMs: number,
+];
+
+/** Tuples, because building and parsing a JSON object for each game dominated the read. */
+function selectPlayedGames(leagueId: string, excludedGameId: string | null) {
+  return sql<PlayedGameTuple[]>`(
+    select coalesce(json_agg(json_build_array(
+      home_team_id, away_team_id, home_score, away_score, nullif(forfeit_team_ids, '{}'),
+      (date_part('epoch', least(starts_at, updated_at)) * 1000)::bigint
+    )), '[]')
+    from games
+    where league_id = ${leagueId} and status in ('final', 'forfeit')
+      and id is distinct from ${excludedGameId}
+  )`;
+}
+
+function convertToPlayedGame(tuple: PlayedGameTuple): PlayedGame {
+  const [homeTeamId, awayTeamId, homeScore, awayScore, forfeitTeamIds, playedAtMs] = tuple;
+  return {
+    homeTeamId,
+    awayTeamId,
+    homeScore,
+    awayScore,
+    forfeitTeamIds: forfeitTeamIds ?? [],
+    playedAtMs,
+  };
 }
 
 /** Reads everything that the standings depend on in one statement, hence from one snapshot. */
-export function loadSeason(
+export async function loadSeason(
   db: Database,
   scope: Scope,
   leagueId: string,
   excludedGameId: string | null = null,
 ): Promise<Season> {
-  return db
+  const season = await db
     .selectFrom('leagues')
     .innerJoin('schools', 'schools.id', 'leagues.schoolId')
     .select([
@@ -60,9 +77,10 @@ export function loadSeason(
       'pointsLoss',
       'timeZone',
       jsonArrayFrom(selectRankedTeams(db, leagueId)).as('teams'),
-      jsonArrayFrom(selectPlayedGames(db, leagueId, excludedGameId)).as('games'),
+      selectPlayedGames(leagueId, excludedGameId).as('games'),
     ])
     .where('leagues.id', '=', leagueId)
     .where(isLeagueVisible(scope))
     .executeTakeFirstOrThrow(() => new NotFoundError('league'));
+  return {...season, games: season.games.map(convertToPlayedGame)};
 }

@@ -92,13 +92,17 @@ function buildRecords(
     [...gamesByTeam].map(([teamId, teamGames]) => [teamId, sumPoints(teamGames)]),
   );
 
-  return teams.map(team => {
-    const teamGames = gamesByTeam.get(team.teamId) ?? [];
+  return teams.map(({teamId, teamName, divisionId, divisionName, withdrawn}) => {
+    const teamGames = gamesByTeam.get(teamId) ?? [];
     const countResults = (result: GameResult) =>
       teamGames.filter(game => game.result === result).length;
-    const pts = pointsByTeam.get(team.teamId) ?? 0;
+    const pts = pointsByTeam.get(teamId) ?? 0;
     return {
-      ...team,
+      teamId,
+      teamName,
+      divisionId,
+      divisionName,
+      withdrawn,
       gp: teamGames.length,
       w: countResults('W'),
       l: countResults('L'),
@@ -129,10 +133,10 @@ function rankDivision(teams: RankedTeam[], games: CountedGame[], points: PointVa
     const next = records[index + 1];
     const isLevel = next?.pts === record.pts;
     return {
-      ...record,
       rank: index + 1,
       aheadBy: isLevel ? (findTiebreak(record, next)?.rule ?? null) : null,
       aheadOf: isLevel ? next.teamName : null,
+      ...record,
     };
   });
 }

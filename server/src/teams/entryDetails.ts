@@ -40,12 +40,16 @@ export async function loadEntryDetails(
   entries: LeagueEntry[],
 ): Promise<LeagueEntryDetails[]> {
   const registrationIds = entries.flatMap(entry => entry.registrationId ?? []);
+  // The conflict query is slow to plan, and most entries are approved.
+  const canHaveConflicts = entries.some(
+    ({registrationStatus}) => registrationStatus === 'pending' || registrationStatus === 'rejected',
+  );
   const [registrations, members, conflicts] = await Promise.all([
     selectRegistrations(db, registrationIds)
       .select(['rejectionReason', 'divisionId', 'createdAt'])
       .execute(),
     selectRosters(db, registrationIds).select(MEMBER_COLUMNS).execute(),
-    listRosterConflicts(db, registrationIds),
+    canHaveConflicts ? listRosterConflicts(db, registrationIds) : [],
   ]);
   const registrationsById = keyBy(registrations, row => row.registrationId);
   const membersById = groupBy(members, row => row.registrationId);

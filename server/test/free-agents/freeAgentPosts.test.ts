@@ -1,6 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   addRegistration,
   answerRequest,
@@ -9,6 +8,7 @@ import {
   sendInvite,
   setRegistrationStatus,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

@@ -144,5 +144,6 @@ test('the inbox is read a page at a time, newest first', async () => {
   expect(firstPage[0].text).toBe('Corrected: Ants 50–0 Bees');
   expect(await player.get(`/notifications?before=${firstPage.at(-1).id}`)).toMatchObject([
     {kind: 'posted'},
+    {kind: 'team'},
   ]);
 });

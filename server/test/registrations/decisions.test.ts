@@ -1,6 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   addRegistration,
   buildRefusal,
@@ -10,6 +9,7 @@ import {
   registerTeam,
   setRegistrationStatus,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

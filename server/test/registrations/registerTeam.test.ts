@@ -1,8 +1,8 @@
 import moment from 'moment-timezone';
 import {expect, test} from 'vitest';
 import {createCampus, getDay} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {buildRefusal, registerTeam} from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

@@ -1,7 +1,7 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {leaveTeam, registerTeam, setRegistrationStatus} from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

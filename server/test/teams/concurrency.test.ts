@@ -1,7 +1,6 @@
 import {countBy} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   addRegistration,
   answerRequest,
@@ -14,6 +13,7 @@ import {
   setRegistrationStatus,
   updateMember,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const campus = await createCampus(await startTestServer());
 const {admin} = campus;

@@ -1,7 +1,6 @@
 import {TEAM_LIMITS} from '@pinnie/contract/teamLimits';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   answerRequest,
   buildRefusal,
@@ -11,6 +10,7 @@ import {
   sendInvite,
   sendRequest,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

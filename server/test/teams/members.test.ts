@@ -1,6 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   buildRefusal,
   getTeam,
@@ -10,6 +9,7 @@ import {
   sendInvite,
   updateMember,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const campus = await createCampus(await startTestServer());
 const {admin} = campus;

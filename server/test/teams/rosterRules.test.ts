@@ -1,6 +1,5 @@
 import {describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   addRegistration,
   answerRequest,
@@ -10,6 +9,7 @@ import {
   sendInvite,
   sendRequest,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const campus = await createCampus(await startTestServer());
 

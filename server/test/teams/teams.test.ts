@@ -1,6 +1,5 @@
 import {describe, expect, test} from 'vitest';
 import {createCampus, getDay} from '../support/campus';
-import {startTestServer} from '../support/testServer';
 import {
   addRegistration,
   buildRefusal,
@@ -9,6 +8,7 @@ import {
   sendRequest,
   setRegistrationStatus,
 } from '../support/teamActions';
+import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 const campus = await createCampus(server);

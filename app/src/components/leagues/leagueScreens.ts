@@ -7,7 +7,7 @@ import tournament from '@iconify-icons/mdi/tournament';
 import viewDashboardOutline from '@iconify-icons/mdi/view-dashboard-outline';
 import type {League} from '@pinnie/contract/leagues';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import type {MenuAction} from '../overlays/menu';
 
 /** The admin screens that take a `leagueId`, by route name. */

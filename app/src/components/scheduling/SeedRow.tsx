@@ -1,6 +1,6 @@
 import arrowDown from '@iconify-icons/mdi/arrow-down';
 import arrowUp from '@iconify-icons/mdi/arrow-up';
-import {range} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math/range';
 import {memo} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {MIN_TARGET_SIZE, RADIUS} from '../../styles/layout';

@@ -7,7 +7,7 @@ import whistleOutline from '@iconify-icons/mdi/whistle-outline';
 import type {LeagueTasks} from '@pinnie/contract/leagues';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';

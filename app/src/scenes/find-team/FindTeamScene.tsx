@@ -3,7 +3,7 @@ import {isJoinableEntry} from '@pinnie/contract/leagueEntries';
 import type {LeagueEntry} from '@pinnie/contract/teams';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import {sortBy} from 'es-toolkit/array';
+import {sortBy} from 'es-toolkit/array/sortBy';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';

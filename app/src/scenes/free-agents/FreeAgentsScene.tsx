@@ -2,7 +2,7 @@ import handWaveOutline from '@iconify-icons/mdi/hand-wave-outline';
 import type {FreeAgentPost} from '@pinnie/contract/freeAgents';
 import type {LeagueEntry} from '@pinnie/contract/teams';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';

@@ -1,7 +1,7 @@
 import chartBoxOutline from '@iconify-icons/mdi/chart-box-outline';
 import type {Game} from '@pinnie/contract/games';
 import {useNavigation} from '@react-navigation/native';
-import {orderBy} from 'es-toolkit/array';
+import {orderBy} from 'es-toolkit/array/orderBy';
 import {useState} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';

@@ -4,7 +4,7 @@ import restore from '@iconify-icons/mdi/restore';
 import type {Game} from '@pinnie/contract/games';
 import {canTakeResult, describeOutcome, hasBegun, hasResult} from '@pinnie/contract/outcomes';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {useSave} from '../../components/forms/useSave';
 import {useRecordResult} from '../../components/games/useRecordResult';
 import {useConfirm} from '../../components/overlays/ConfirmProvider';

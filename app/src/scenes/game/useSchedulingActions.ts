@@ -2,7 +2,7 @@ import calendarEdit from '@iconify-icons/mdi/calendar-edit';
 import calendarRemoveOutline from '@iconify-icons/mdi/calendar-remove-outline';
 import type {Game} from '@pinnie/contract/games';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import type {MenuAction} from '../../components/overlays/menu';
 import {getMoveWording} from '../../components/scheduling/moveWording';
 import {useGetLeagueQuery} from '../../repositories/leagues';

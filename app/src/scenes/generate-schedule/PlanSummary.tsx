@@ -1,7 +1,7 @@
 import calendarCheckOutline from '@iconify-icons/mdi/calendar-check-outline';
 import type {SchedulePreview} from '@pinnie/contract/scheduling';
 import {formatCount} from '@pinnie/contract/wording';
-import {uniq} from 'es-toolkit/array';
+import {uniq} from 'es-toolkit/array/uniq';
 import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';

@@ -1,4 +1,4 @@
-import {xor} from 'es-toolkit/array';
+import {xor} from 'es-toolkit/array/xor';
 import moment from 'moment';
 import {View} from 'react-native';
 import {Row} from '../../components/Flex';

@@ -2,7 +2,7 @@ import chevronRight from '@iconify-icons/mdi/chevron-right';
 import viewDashboardOutline from '@iconify-icons/mdi/view-dashboard-outline';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation} from '@react-navigation/native';
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Flex';
 import {Icon} from '../../components/Icon';

@@ -5,8 +5,9 @@ import {
   type League,
   type UpdateLeagueRequest,
 } from '@pinnie/contract/leagues';
-import {omitBy, pick} from 'es-toolkit/object';
-import {isEqual} from 'es-toolkit/predicate';
+import {omitBy} from 'es-toolkit/object/omitBy';
+import {pick} from 'es-toolkit/object/pick';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import moment from 'moment';
 import {getLocalDay} from '../../utils/time';
 

@@ -1,5 +1,5 @@
 import type {League} from '@pinnie/contract/leagues';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {listLeagueScreens, useLeagueScreenAction} from '../../components/leagues/leagueScreens';
 import {useDeleteLeagueAction} from '../../components/leagues/useDeleteLeagueAction';
 import {useLinkedLeagueActions} from '../../components/leagues/useLinkedLeagueActions';

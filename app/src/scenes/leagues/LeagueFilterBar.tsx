@@ -1,5 +1,5 @@
 import type {League} from '@pinnie/contract/leagues';
-import {xor} from 'es-toolkit/array';
+import {xor} from 'es-toolkit/array/xor';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {FilterChip} from '../../components/FilterChip';

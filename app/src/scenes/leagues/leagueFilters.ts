@@ -1,5 +1,6 @@
 import type {League, LeagueStatus, LeagueType} from '@pinnie/contract/leagues';
-import {groupBy, sortBy} from 'es-toolkit/array';
+import {groupBy} from 'es-toolkit/array/groupBy';
+import {sortBy} from 'es-toolkit/array/sortBy';
 
 /** Null, or an empty list, matches every league. */
 export interface LeagueFilters {

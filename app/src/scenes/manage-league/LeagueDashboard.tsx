@@ -3,7 +3,7 @@ import contentCopy from '@iconify-icons/mdi/content-copy';
 import eyeOutline from '@iconify-icons/mdi/eye-outline';
 import type {League, LeagueProgress} from '@pinnie/contract/leagues';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {listLeagueScreens, useLeagueScreenAction} from '../../components/leagues/leagueScreens';

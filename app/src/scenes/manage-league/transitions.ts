@@ -4,7 +4,7 @@ import flagCheckered from '@iconify-icons/mdi/flag-checkered';
 import playCircleOutline from '@iconify-icons/mdi/play-circle-outline';
 import restore from '@iconify-icons/mdi/restore';
 import type {League, LeagueProgress, LeagueStatus} from '@pinnie/contract/leagues';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {useSave} from '../../components/forms/useSave';
 import type {IconSource} from '../../components/Icon';
 import {useConfirm} from '../../components/overlays/ConfirmProvider';

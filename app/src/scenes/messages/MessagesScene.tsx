@@ -3,7 +3,7 @@ import messageTextOutline from '@iconify-icons/mdi/message-text-outline';
 import type {Channel} from '@pinnie/contract/chat';
 import {normalizeName} from '@pinnie/contract/names';
 import {useNavigation} from '@react-navigation/native';
-import {orderBy} from 'es-toolkit/array';
+import {orderBy} from 'es-toolkit/array/orderBy';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';

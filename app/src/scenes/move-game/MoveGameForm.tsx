@@ -2,7 +2,7 @@ import calendarClock from '@iconify-icons/mdi/calendar-clock';
 import type {Game} from '@pinnie/contract/games';
 import {slotFormSchema, updateGameSchema} from '@pinnie/contract/scheduling';
 import {useNavigation} from '@react-navigation/native';
-import {isEqual} from 'es-toolkit/predicate';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {ListCard} from '../../components/Card';
 import {Form} from '../../components/forms/Form';
 import {TextField} from '../../components/forms/TextField';

@@ -1,7 +1,8 @@
 import {gameDaySchema, rainDaySchema, type RainDayRequest} from '@pinnie/contract/scheduling';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation} from '@react-navigation/native';
-import {compact, uniq} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
+import {uniq} from 'es-toolkit/array/uniq';
 import {Row} from '../../components/Flex';
 import {DateTimeField} from '../../components/forms/DateTimeField';
 import {Form} from '../../components/forms/Form';

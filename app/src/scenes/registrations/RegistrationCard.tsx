@@ -5,7 +5,7 @@ import {describeConflicts} from '@pinnie/contract/leagueEntries';
 import type {League} from '@pinnie/contract/leagues';
 import type {RegisteredEntry} from '@pinnie/contract/teams';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';

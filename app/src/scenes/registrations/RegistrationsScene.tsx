@@ -3,7 +3,7 @@ import {isLeagueFull} from '@pinnie/contract/leagueEntries';
 import type {League} from '@pinnie/contract/leagues';
 import type {RegisteredEntry} from '@pinnie/contract/teams';
 import type {StaticScreenProps} from '@react-navigation/native';
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 import {useState} from 'react';
 import {Column} from '../../components/Flex';
 import {Notice} from '../../components/Notice';

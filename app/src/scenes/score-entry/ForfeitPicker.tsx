@@ -1,7 +1,7 @@
 import checkboxBlankOutline from '@iconify-icons/mdi/checkbox-blank-outline';
 import checkboxMarked from '@iconify-icons/mdi/checkbox-marked';
 import type {Game} from '@pinnie/contract/games';
-import {xor} from 'es-toolkit/array';
+import {xor} from 'es-toolkit/array/xor';
 import {ListCard} from '../../components/Card';
 import {Crest} from '../../components/Crest';
 import {FieldFrame} from '../../components/forms/FieldFrame';

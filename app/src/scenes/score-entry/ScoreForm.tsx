@@ -3,7 +3,7 @@ import type {Game} from '@pinnie/contract/games';
 import {hasResult} from '@pinnie/contract/outcomes';
 import {forfeitSchema, scoreSchema, TOURNAMENT_TIE_MESSAGE} from '@pinnie/contract/results';
 import {useNavigation} from '@react-navigation/native';
-import {isEqual} from 'es-toolkit/predicate';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {useMemo, useState} from 'react';
 import {ListCard} from '../../components/Card';
 import {Form} from '../../components/forms/Form';

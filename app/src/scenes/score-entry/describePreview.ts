@@ -16,7 +16,7 @@ import {
 } from '@pinnie/contract/outcomes';
 import type {RankChange, ResultPreview} from '@pinnie/contract/results';
 import {formatCount} from '@pinnie/contract/wording';
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 import type {IconSource} from '../../components/Icon';
 import type {ColorName} from '../../styles/palette';
 import {describeTiebreak, formatOrdinal} from '../../utils/standingsText';

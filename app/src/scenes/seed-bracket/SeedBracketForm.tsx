@@ -1,8 +1,10 @@
 import shuffleVariant from '@iconify-icons/mdi/shuffle-variant';
 import {seedBracketSchema, type Bracket, type EligibleTeam} from '@pinnie/contract/brackets';
 import {formatCount} from '@pinnie/contract/wording';
-import {intersection, shuffle, union} from 'es-toolkit/array';
-import {isEqual} from 'es-toolkit/predicate';
+import {intersection} from 'es-toolkit/array/intersection';
+import {shuffle} from 'es-toolkit/array/shuffle';
+import {union} from 'es-toolkit/array/union';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {useEffect} from 'react';
 import {Button} from '../../components/Button';
 import {Form} from '../../components/forms/Form';

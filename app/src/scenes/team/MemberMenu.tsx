@@ -4,7 +4,7 @@ import starOutline from '@iconify-icons/mdi/star-outline';
 import tshirtCrewOutline from '@iconify-icons/mdi/tshirt-crew-outline';
 import type {Team, TeamMember, TeamRole} from '@pinnie/contract/teams';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {useSave} from '../../components/forms/useSave';
 import {useConfirm} from '../../components/overlays/ConfirmProvider';
 import {MenuButton} from '../../components/overlays/MenuButton';

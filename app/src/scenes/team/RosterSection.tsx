@@ -3,7 +3,7 @@ import {isActiveEntry} from '@pinnie/contract/leagueEntries';
 import type {LeagueEntryDetails, Team, TeamMember} from '@pinnie/contract/teams';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation} from '@react-navigation/native';
-import {xorBy} from 'es-toolkit/array';
+import {xorBy} from 'es-toolkit/array/xorBy';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';

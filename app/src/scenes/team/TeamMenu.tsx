@@ -4,7 +4,7 @@ import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import shareVariantOutline from '@iconify-icons/mdi/share-variant-outline';
 import type {LeagueEntry, Team} from '@pinnie/contract/teams';
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import {useSave} from '../../components/forms/useSave';
 import {IconButton} from '../../components/IconButton';
 import type {MenuAction} from '../../components/overlays/menu';

@@ -12,6 +12,7 @@ export default /* sql */ `
   );
   create index on teams (forming_league_id);
   create index on teams (created_by);
+  create index on teams (id) where deleted_at is not null;
 
   create table team_members (
     id uuid primary key default gen_random_uuid(),

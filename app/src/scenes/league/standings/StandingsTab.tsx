@@ -1,7 +1,7 @@
 import circleMedium from '@iconify-icons/mdi/circle-medium';
 import formatListNumbered from '@iconify-icons/mdi/format-list-numbered';
 import type {League} from '@pinnie/contract/leagues';
-import {groupBy} from 'es-toolkit/array';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';

@@ -1,5 +1,5 @@
 import type {Standing} from '@pinnie/contract/standings';
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Flex';

@@ -1,7 +1,7 @@
 import type {TeamStats} from '@pinnie/contract/stats';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation} from '@react-navigation/native';
-import {orderBy} from 'es-toolkit/array';
+import {orderBy} from 'es-toolkit/array/orderBy';
 import {Card} from '../../../components/Card';
 import {Crest} from '../../../components/Crest';
 import type {IconSource} from '../../../components/Icon';

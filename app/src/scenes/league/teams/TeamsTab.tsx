@@ -2,7 +2,7 @@ import accountGroupOutline from '@iconify-icons/mdi/account-group-outline';
 import type {League} from '@pinnie/contract/leagues';
 import type {LeagueEntry} from '@pinnie/contract/teams';
 import {useNavigation} from '@react-navigation/native';
-import {sortBy} from 'es-toolkit/array';
+import {sortBy} from 'es-toolkit/array/sortBy';
 import {Badge} from '../../../components/Badge';
 import {ListCard} from '../../../components/Card';
 import {Crest} from '../../../components/Crest';
