@@ -1,5 +1,4 @@
 import {object, type InferType} from 'yup';
-import {MAX_SEARCH_LENGTH} from './accountLimits';
 import {defineBoolean, defineId, defineText} from './fields';
 import {LIMITS} from './limits';
 
@@ -45,7 +44,7 @@ export interface Schoolmate {
 }
 
 export const searchSchoolmatesSchema = object({
-  search: defineText('Search', MAX_SEARCH_LENGTH).default(''),
+  search: defineText('Search', LIMITS.searchLength).default(''),
 });
 
 export interface SsoRequest {

@@ -1,6 +1,6 @@
 import {object, type InferType} from 'yup';
-import {CONSOLE_LIMITS} from './consoleLimits';
 import {defineId, defineMultilineText, defineText} from './fields';
+import {LIMITS} from './limits';
 import type {SportIcon} from './sports';
 
 export interface Announcement {
@@ -19,10 +19,8 @@ export interface Announcement {
 }
 
 export const createAnnouncementSchema = object({
-  title: defineText('Title', CONSOLE_LIMITS.announcementTitleLength).required('Enter a title.'),
-  body: defineMultilineText('Message', CONSOLE_LIMITS.announcementBodyLength).required(
-    'Enter a message.',
-  ),
+  title: defineText('Title', LIMITS.announcementTitleLength).required('Enter a title.'),
+  body: defineMultilineText('Message', LIMITS.announcementBodyLength).required('Enter a message.'),
 });
 export type CreateAnnouncementRequest = InferType<typeof createAnnouncementSchema>;
 

@@ -1,6 +1,6 @@
 import {object, type InferType} from 'yup';
 import {defineInteger, defineMultilineText, defineText} from './fields';
-import {TEAM_LIMITS} from './teamLimits';
+import {LIMITS} from './limits';
 
 export interface FreeAgentPost {
   id: string;
@@ -16,10 +16,8 @@ export interface FreeAgentPost {
 }
 
 export const saveFreeAgentPostSchema = object({
-  position: defineText('Position', TEAM_LIMITS.positionLength).required(
-    'Enter a position, or "Any".',
-  ),
-  skill: defineInteger('Skill level', 1, TEAM_LIMITS.skill).required('Choose a skill level.'),
-  note: defineMultilineText('Note', TEAM_LIMITS.noteLength).default(''),
+  position: defineText('Position', LIMITS.positionLength).required('Enter a position, or "Any".'),
+  skill: defineInteger('Skill level', 1, LIMITS.skill).required('Choose a skill level.'),
+  note: defineMultilineText('Note', LIMITS.noteLength).default(''),
 });
 export type SaveFreeAgentPostRequest = InferType<typeof saveFreeAgentPostSchema>;

@@ -1,5 +1,4 @@
 import {array, object, type InferType, type TestConfig} from 'yup';
-import {CONSOLE_LIMITS} from './consoleLimits';
 import {defineDay, defineEnum, defineId, defineInteger, defineText} from './fields';
 import {LIMITS} from './limits';
 import {hasDistinctNames} from './names';
@@ -140,7 +139,7 @@ export type DivisionRequest = InferType<typeof divisionSchema>;
 
 export const createLeagueSchema = leagueRulesSchema.shape({
   name: defineText('Name', 60).required('Enter a name.'),
-  sport: defineText('Sport', CONSOLE_LIMITS.sportNameLength).required('Choose a sport.'),
+  sport: defineText('Sport', LIMITS.sportNameLength).required('Choose a sport.'),
   status: defineEnum('Status', LEAGUE_STATUSES),
   season: defineText('Season', 30).min(1, 'Enter a season.'),
   gameMinutes: defineInteger('Game length', 5, 600),
@@ -148,8 +147,8 @@ export const createLeagueSchema = leagueRulesSchema.shape({
     .typeError('Divisions must be a list.')
     .nonNullable('Divisions must be a list.')
     .max(
-      CONSOLE_LIMITS.divisionsPerLeague,
-      `A league can have at most ${CONSOLE_LIMITS.divisionsPerLeague} divisions.`,
+      LIMITS.divisionsPerLeague,
+      `A league can have at most ${LIMITS.divisionsPerLeague} divisions.`,
     )
     .test(
       'distinct',

@@ -1,6 +1,6 @@
 import {object, type InferType} from 'yup';
 import {defineBoolean, defineEnum, defineId, defineText} from './fields';
-import {TEAM_LIMITS} from './teamLimits';
+import {LIMITS} from './limits';
 
 export type RegistrationStatus = 'pending' | 'approved' | 'rejected' | 'withdrawn';
 
@@ -22,7 +22,7 @@ export type CreateRegistrationRequest = InferType<typeof createRegistrationSchem
 export const updateRegistrationSchema = object({
   status: defineEnum('Status', ['approved', 'rejected', 'withdrawn']).required('Choose a status.'),
   /** With `rejected`: the explanation that the team reads. */
-  reason: defineText('Reason', TEAM_LIMITS.rejectionReasonLength),
+  reason: defineText('Reason', LIMITS.rejectionReasonLength),
   /** With `withdrawn`: confirms a `gamesRemaining` refusal. */
   forfeitGames: defineBoolean('Forfeit games'),
 });

@@ -1,6 +1,6 @@
 import {array, object, type InferType} from 'yup';
-import {CONSOLE_LIMITS} from './consoleLimits';
 import {defineEnum, defineText} from './fields';
+import {LIMITS} from './limits';
 import {hasDistinctNames} from './names';
 
 export const SPORT_ICONS = [
@@ -30,15 +30,12 @@ export interface Sport {
 }
 
 export const createSportSchema = object({
-  name: defineText('Name', CONSOLE_LIMITS.sportNameLength).required('Enter a name.'),
+  name: defineText('Name', LIMITS.sportNameLength).required('Enter a name.'),
   icon: defineEnum('Icon', SPORT_ICONS).required('Choose an icon.'),
   statKeys: array(defineText('A stat name', 30).required('Name this stat, or remove it.'))
     .typeError('Stats must be a list.')
     .required('Stats must be a list.')
-    .max(
-      CONSOLE_LIMITS.statKeysPerSport,
-      `A sport can track at most ${CONSOLE_LIMITS.statKeysPerSport} stats.`,
-    )
+    .max(LIMITS.statKeysPerSport, `A sport can track at most ${LIMITS.statKeysPerSport} stats.`)
     .test('distinct', 'The same stat is listed twice.', (keys = []) => hasDistinctNames(keys)),
 });
 export type CreateSportRequest = InferType<typeof createSportSchema>;

@@ -1,8 +1,8 @@
 import {object, type InferType} from 'yup';
 import {defineBoolean, defineEnum, defineId, defineInteger, defineText} from './fields';
 import type {LeagueStatus, LeagueType, RegistrationWindow} from './leagues';
+import {LIMITS} from './limits';
 import type {RegistrationStatus} from './registrations';
-import {TEAM_LIMITS} from './teamLimits';
 
 export type TeamRole = 'captain' | 'player';
 
@@ -100,9 +100,9 @@ export interface PendingJoinRequest extends JoinRequest {
   photoUrl: string | null;
 }
 
-export const teamNameSchema = defineText('Team name', TEAM_LIMITS.nameMaxLength).min(
-  TEAM_LIMITS.nameMinLength,
-  `Team name needs at least ${TEAM_LIMITS.nameMinLength} characters.`,
+export const teamNameSchema = defineText('Team name', LIMITS.teamNameLength).min(
+  LIMITS.teamNameMinLength,
+  `Team name needs at least ${LIMITS.teamNameMinLength} characters.`,
 );
 
 export const createTeamSchema = object({
@@ -123,7 +123,7 @@ export type UpdateTeamRequest = InferType<typeof updateTeamSchema>;
 
 export const updateMemberSchema = object({
   role: defineEnum<TeamRole>('Role', ['captain', 'player']),
-  jersey: defineInteger('Jersey number', 0, TEAM_LIMITS.jersey).nullable(),
+  jersey: defineInteger('Jersey number', 0, LIMITS.jersey).nullable(),
 });
 export type UpdateMemberRequest = InferType<typeof updateMemberSchema>;
 

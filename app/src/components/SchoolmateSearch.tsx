@@ -1,7 +1,7 @@
 import accountQuestionOutline from '@iconify-icons/mdi/account-question-outline';
 import magnify from '@iconify-icons/mdi/magnify';
-import {MAX_SEARCH_LENGTH, MAX_SEARCH_RESULTS} from '@pinnie/contract/accountLimits';
 import type {Schoolmate} from '@pinnie/contract/accounts';
+import {LIMITS} from '@pinnie/contract/limits';
 import {useState, type ReactNode} from 'react';
 import {useSearchSchoolmatesQuery} from '../repositories/schoolmates';
 import {formatEmail} from '../utils/formatEmail';
@@ -53,9 +53,9 @@ function SearchResults({search, renderAction}: SchoolmateSearchProps & {search: 
                 />
               ))}
             </ListCard>
-            {people.length === MAX_SEARCH_RESULTS && (
+            {people.length === LIMITS.searchResults && (
               <Text variant="caption" color="muted" align="center">
-                Showing the first {MAX_SEARCH_RESULTS}. Type more of the name to narrow it down.
+                Showing the first {LIMITS.searchResults}. Type more of the name to narrow it down.
               </Text>
             )}
           </>
@@ -76,7 +76,7 @@ export function SchoolmateSearch({autoFocus, renderAction}: SchoolmateSearchProp
         placeholder="Search by name"
         icon={magnify}
         value={text}
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={LIMITS.searchLength}
         autoFocus={autoFocus}
         autoCapitalize="words"
         autoComplete="off"

@@ -3,7 +3,7 @@ import type {
   CreateAnnouncementRequest,
   UpdateAnnouncementRequest,
 } from '@pinnie/contract/announcements';
-import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {Resource} from '@pinnie/contract/resources';
 import {shallowEqual} from 'react-redux';
 import {useStoreSelector} from '../redux/hooks';
@@ -27,7 +27,7 @@ function listResources({leagueId}: AnnouncementFilter): Resource[] {
 
 /** Returns the `before` of the page that follows `page`, or undefined after the last page. */
 export function getNextCursor(page: Announcement[]): string | undefined {
-  return page[CONSOLE_LIMITS.announcementsPerPage - 1]?.id;
+  return page[LIMITS.announcementsPerPage - 1]?.id;
 }
 
 const announcementsApi = api.injectEndpoints({

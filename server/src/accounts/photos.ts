@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {PHOTO_SIZE_PIXELS} from '@pinnie/contract/accountLimits';
 import type {User} from '@pinnie/contract/accounts';
+import {LIMITS} from '@pinnie/contract/limits';
 import sharp from 'sharp';
 import type {Database} from '../db/database';
 import {BadRequestError, NotFoundError, UnauthorizedError} from '../http/errors';
@@ -19,7 +19,7 @@ sharp.unblock({
 async function encodePhoto(upload: Buffer): Promise<Buffer> {
   try {
     return await sharp(upload, {autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1_000_000})
-      .resize(PHOTO_SIZE_PIXELS, PHOTO_SIZE_PIXELS)
+      .resize(LIMITS.photoSidePixels, LIMITS.photoSidePixels)
       .flatten({background: 'white'})
       .jpeg()
       .toBuffer();

@@ -1,5 +1,5 @@
-import {MAX_SEARCH_RESULTS} from '@pinnie/contract/accountLimits';
 import type {Schoolmate} from '@pinnie/contract/accounts';
+import {LIMITS} from '@pinnie/contract/limits';
 import {deburr} from 'es-toolkit/string';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
@@ -34,7 +34,7 @@ export async function searchSchoolmates(
     )
     .orderBy('isPrefixMatch', 'desc')
     .orderBy('searchName')
-    .limit(MAX_SEARCH_RESULTS);
+    .limit(LIMITS.searchResults);
   return db
     .selectFrom(matches.as('matches'))
     .innerJoin('users', 'users.id', 'matches.id')

@@ -1,5 +1,5 @@
 import type {Announcement} from '@pinnie/contract/announcements';
-import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import {NotFoundError} from '../http/errors';
@@ -28,7 +28,7 @@ function selectPage(db: Database, scope: Scope, beforeId: string | undefined) {
   const query = selectAnnouncements(db, scope)
     .orderBy('announcements.createdAt', 'desc')
     .orderBy('announcements.id', 'desc')
-    .limit(CONSOLE_LIMITS.announcementsPerPage);
+    .limit(LIMITS.announcementsPerPage);
   const isOlder = sql<boolean>`(announcements.created_at, announcements.id)
     < (select created_at, id from announcements where id = ${beforeId})`;
   return beforeId ? query.where(isOlder) : query;

@@ -1,4 +1,4 @@
-import {TEAM_LIMITS} from '@pinnie/contract/teamLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {JoinRequest} from '@pinnie/contract/teams';
 import type {Database} from '../db/database';
 import {addSecondsToNow} from '../db/expressions';
@@ -29,8 +29,8 @@ export async function assertWithinJoinRequestRate(
     recent => getRecipientId(recent) === getRecipientId(request),
   ).length;
   if (
-    recentRequests.length >= TEAM_LIMITS.joinRequestsPerHour ||
-    sameRecipientCount >= TEAM_LIMITS.joinRequestsPerRecipientPerHour
+    recentRequests.length >= LIMITS.joinRequestsPerHour ||
+    sameRecipientCount >= LIMITS.joinRequestsPerRecipientPerHour
   ) {
     throw new RateLimitError(`That's too many ${request.direction}s. Try again in an hour.`);
   }

@@ -1,4 +1,4 @@
-import {TEAM_LIMITS} from '@pinnie/contract/teamLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
 import {
@@ -129,12 +129,12 @@ describe('the rate limit', () => {
       direction: 'invite',
       ...fields,
     };
-    const rows = Array(TEAM_LIMITS.joinRequestsPerHour).fill(row);
+    const rows = Array(LIMITS.joinRequestsPerHour).fill(row);
     await server.db.insertInto('joinRequests').values(rows).execute();
   }
 
   test('refuses repeated invites to one user', async () => {
-    for (let count = 0; count < TEAM_LIMITS.joinRequestsPerRecipientPerHour; count++) {
+    for (let count = 0; count < LIMITS.joinRequestsPerRecipientPerHour; count++) {
       await answerRequest(team.captain, await sendInvite(team, user), 'cancelled');
     }
     expect((await sendInvite(team, user)).status).toBe(429);

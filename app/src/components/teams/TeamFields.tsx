@@ -1,4 +1,4 @@
-import {TEAM_LIMITS} from '@pinnie/contract/teamLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {SwitchField} from '../forms/SwitchField';
 import {TextField} from '../forms/TextField';
 
@@ -10,7 +10,7 @@ export function TeamFields() {
       <TextField
         name="name"
         label="Team name"
-        hint={`${TEAM_LIMITS.nameMinLength} to ${TEAM_LIMITS.nameMaxLength} characters`}
+        hint={`${LIMITS.teamNameMinLength} to ${LIMITS.teamNameLength} characters`}
         autoCapitalize="words"
         autoComplete="off"
       />

@@ -3,7 +3,7 @@ import {
   createAnnouncementSchema,
   type CreateAnnouncementRequest,
 } from '@pinnie/contract/announcements';
-import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {formatCount} from '@pinnie/contract/wording';
 import {StyleSheet} from 'react-native';
 import {Form} from '../../components/forms/Form';
@@ -36,12 +36,12 @@ export function AnnouncementForm({
       <TextField
         name="title"
         label="Title"
-        hint={describeLength(title, CONSOLE_LIMITS.announcementTitleLength)}
+        hint={describeLength(title, LIMITS.announcementTitleLength)}
       />
       <TextField
         name="body"
         label="Message"
-        hint={describeLength(body, CONSOLE_LIMITS.announcementBodyLength)}
+        hint={describeLength(body, LIMITS.announcementBodyLength)}
         multiline
         style={styles.body}
       />

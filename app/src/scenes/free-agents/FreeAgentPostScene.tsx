@@ -1,5 +1,5 @@
 import {saveFreeAgentPostSchema, type FreeAgentPost} from '@pinnie/contract/freeAgents';
-import {TEAM_LIMITS} from '@pinnie/contract/teamLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {StackActions, useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {Form} from '../../components/forms/Form';
 import {SelectField} from '../../components/forms/SelectField';
@@ -47,7 +47,7 @@ function PostForm({leagueId, post}: {leagueId: string; post: FreeAgentPost | und
         name="note"
         label="Note (optional)"
         placeholder="When you're free, and what you've played"
-        hint={`${form.values.note.length} of ${TEAM_LIMITS.noteLength} characters`}
+        hint={`${form.values.note.length} of ${LIMITS.noteLength} characters`}
       />
     </Form>
   );

@@ -1,8 +1,8 @@
 import accountGroupOutline from '@iconify-icons/mdi/account-group-outline';
 import calendarRange from '@iconify-icons/mdi/calendar-range';
 import formatListNumbered from '@iconify-icons/mdi/format-list-numbered';
-import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
 import {createLeagueSchema, LEAGUE_TYPES, type CreateLeagueRequest} from '@pinnie/contract/leagues';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {Sport} from '@pinnie/contract/sports';
 import {Column, Row} from '../../components/Flex';
 import {DateTimeField} from '../../components/forms/DateTimeField';
@@ -45,7 +45,7 @@ function StandingsFields() {
           itemNoun="division"
           blankItem={{name: ''}}
           textKey="name"
-          maxCount={CONSOLE_LIMITS.divisionsPerLeague}
+          maxCount={LIMITS.divisionsPerLeague}
           autoCapitalize="words"
         />
       </Column>

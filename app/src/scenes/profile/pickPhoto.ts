@@ -1,4 +1,4 @@
-import {PHOTO_SIZE_PIXELS} from '@pinnie/contract/accountLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 
@@ -20,7 +20,7 @@ export async function pickPhoto(): Promise<string | null> {
   }
   const shorterSide = asset.width < asset.height ? 'width' : 'height';
   const image = await ImageManipulator.manipulate(asset.uri)
-    .resize({[shorterSide]: PHOTO_SIZE_PIXELS})
+    .resize({[shorterSide]: LIMITS.photoSidePixels})
     .renderAsync();
   const {uri} = await image.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY});
   return uri;

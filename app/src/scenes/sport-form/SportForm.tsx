@@ -1,4 +1,4 @@
-import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import {createSportSchema, type CreateSportRequest, type Sport} from '@pinnie/contract/sports';
 import {useNavigation} from '@react-navigation/native';
 import {Form} from '../../components/forms/Form';
@@ -35,7 +35,7 @@ export function SportForm({initialValues, submitLabel, saveSport}: SportFormProp
         hint="What you count for each player in a game, such as goals or assists."
         itemNoun="stat"
         blankItem=""
-        maxCount={CONSOLE_LIMITS.statKeysPerSport}
+        maxCount={LIMITS.statKeysPerSport}
         autoCapitalize="none"
       />
     </Form>

@@ -1,4 +1,4 @@
-import {CONSOLE_LIMITS} from '@pinnie/contract/consoleLimits';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {CreateSportRequest, Sport, UpdateSportRequest} from '@pinnie/contract/sports';
 import {formatCount} from '@pinnie/contract/wording';
 import type {Database} from '../../db/database';
@@ -33,8 +33,8 @@ export function createSport(
   return runWithSchoolLock(db, viewer, async trx => {
     const sports = await listSports(trx, viewer);
     assertNameAvailable(sports, request.name);
-    if (sports.length >= CONSOLE_LIMITS.sportsPerSchool) {
-      throw new RuleError(`A school can have at most ${CONSOLE_LIMITS.sportsPerSchool} sports.`);
+    if (sports.length >= LIMITS.sportsPerSchool) {
+      throw new RuleError(`A school can have at most ${LIMITS.sportsPerSchool} sports.`);
     }
     const {id} = await trx
       .insertInto('sports')
