@@ -35,6 +35,10 @@ const importZones = [
     ['server/src', 'server/adapters', 'server/main.ts', 'server/cli.ts', 'dev'],
     'server/test',
   ),
+  forbidImports(
+    ['server/src', 'server/adapters', 'server/main.ts', 'server/cli.ts'],
+    'server/tools',
+  ),
   forbidImports('app/src', 'app/adapters'),
   forbidImports('server/src', 'server/adapters'),
   forbidImports('app/src/components', ['app/src/scenes', 'app/src/navigation']),
@@ -51,9 +55,18 @@ const importZones = [
   ),
 ];
 
+/** Path zones do not see an import by workspace name. */
+const forbidWorkspaces = (directory, names) => ({
+  files: [`${directory}/**`],
+  rules: {'no-restricted-imports': ['error', {patterns: names.map(name => `@pinnie/${name}`)}]},
+});
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/dist-phones', '**/.expo', '**/test-results']),
   expoConfig,
+  forbidWorkspaces('contract', ['app', 'server', 'dev']),
+  forbidWorkspaces('app', ['server', 'dev']),
+  forbidWorkspaces('server', ['app', 'dev']),
   {
     files: ['**/*.ts', '**/*.tsx'],
     extends: [typescriptEslint.configs.strict],

@@ -1,8 +1,8 @@
 /**
- * Puts a switch between `page` and the API. Call it in `beforeLoad`. Playwright's own offline mode
+ * Puts a switch between `page` and the API. Playwright's own offline mode
  * would leave open sockets connected.
  */
-export async function interceptNetwork(page) {
+async function interceptNetwork(page) {
   const sockets = [];
   let isConnected = true;
 

@@ -1,4 +1,10 @@
+import {existsSync} from 'node:fs';
 import pg from 'pg';
+
+const ENV_FILE = new URL('../../.env', import.meta.url);
+if (existsSync(ENV_FILE)) {
+  process.loadEnvFile(ENV_FILE);
+}
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/pinnie_dev';
 
