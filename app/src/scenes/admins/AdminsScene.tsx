@@ -5,10 +5,9 @@ import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
-import {useSave} from '../../components/forms/useSave';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {ScrollBody} from '../../components/screen/Body';
 import {Footer} from '../../components/screen/Footer';
@@ -21,24 +20,19 @@ import {formatEmail} from '../../utils/formatEmail';
 function AdminRow({admin}: {admin: Required<Schoolmate>}) {
   const isSelf = useCurrentUser().id === admin.id;
   const name = admin.displayName || formatEmail(admin.email);
-  const confirm = useConfirm();
   const [removeAdmin] = useRemoveAdminMutation();
-  const [saveRemoval, isRemoving] = useSave(async () => {
-    await removeAdmin(admin.id).unwrap();
-    showSuccessToast(`${name} is no longer an admin.`);
-  });
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
+  const [confirmRemoval, isRemoving] = useConfirmedSave(
+    {
       title: `Remove ${name} as an admin?`,
       message: 'They lose the admin console right away, and keep their account and teams.',
       confirmLabel: 'Remove admin',
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveRemoval();
-    }
-  }
+    },
+    async () => {
+      await removeAdmin(admin.id).unwrap();
+      showSuccessToast(`${name} is no longer an admin.`);
+    },
+  );
 
   return (
     <ListRow

@@ -2,8 +2,7 @@ import type {Schoolmate} from '@pinnie/contract/accounts';
 import {useNavigation} from '@react-navigation/native';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
-import {useSave} from '../../components/forms/useSave';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {SchoolmateSearch} from '../../components/SchoolmateSearch';
 import {ScrollBody} from '../../components/screen/Body';
@@ -13,25 +12,20 @@ import {useAppointAdminMutation} from '../../repositories/admins';
 
 function AppointButton({person: {id, displayName}}: {person: Schoolmate}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const [appointAdmin] = useAppointAdminMutation();
-  const [saveAppointment, isAppointing] = useSave(async () => {
-    await appointAdmin(id).unwrap();
-    showSuccessToast(`${displayName} is now an admin.`);
-    navigation.goBack();
-  });
-
-  async function confirmAppointment() {
-    const isConfirmed = await confirm({
+  const [confirmAppointment, isAppointing] = useConfirmedSave(
+    {
       title: `Make ${displayName} an admin?`,
       message:
         "Admins run every league at your school, see players' emails, and can remove other admins.",
       confirmLabel: 'Make admin',
-    });
-    if (isConfirmed) {
-      await saveAppointment();
-    }
-  }
+    },
+    async () => {
+      await appointAdmin(id).unwrap();
+      showSuccessToast(`${displayName} is now an admin.`);
+      navigation.goBack();
+    },
+  );
 
   return (
     <Button

@@ -3,9 +3,8 @@ import helpCircleOutline from '@iconify-icons/mdi/help-circle-outline';
 import type {Sport} from '@pinnie/contract/sports';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import {useSave} from '../../components/forms/useSave';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
 import {IconButton} from '../../components/IconButton';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {EmptyState} from '../../components/screen/EmptyState';
 import {QueryView} from '../../components/screen/QueryView';
@@ -19,25 +18,20 @@ import {SportForm} from './SportForm';
 
 function DeleteSportButton({sport}: {sport: Sport}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const [deleteSport] = useDeleteSportMutation();
-  const [saveDeletion] = useSave(async () => {
-    await deleteSport(sport.id).unwrap();
-    showSuccessToast(`Deleted ${sport.name}.`);
-    navigation.goBack();
-  });
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
+  const [confirmDeletion] = useConfirmedSave(
+    {
       title: `Delete ${sport.name}?`,
       message: 'No league plays it, so only its name, icon and list of stats are lost.',
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveDeletion();
-    }
-  }
+    },
+    async () => {
+      await deleteSport(sport.id).unwrap();
+      showSuccessToast(`Deleted ${sport.name}.`);
+      navigation.goBack();
+    },
+  );
 
   return <IconButton writes icon={deleteOutline} label="Delete sport" onPress={confirmDeletion} />;
 }
