@@ -1,5 +1,6 @@
 import type {ErrorBody} from '@pinnie/contract/errors';
 import {create, isAxiosError, type AxiosInstance} from 'axios';
+import {isPlainObject} from 'es-toolkit/predicate/isPlainObject';
 import type {ApiError} from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -13,16 +14,13 @@ export function convertToApiError(error: unknown): ApiError {
     throw error;
   }
   const status = error.response?.status ?? null;
-  const {
-    message = "Can't reach Pinnie. Check your connection.",
-    code,
-    version,
-  } = error.response?.data ?? {};
+  // A proxy's error page is a string.
+  const body = isPlainObject(error.response?.data) ? error.response.data : {};
+  const {message = "Can't reach Pinnie. Check your connection.", ...details} = body;
   return {
+    ...details,
     kind: status === null || status >= 500 ? 'unavailable' : 'refused',
     status,
     message,
-    code,
-    version,
   };
 }
