@@ -86,7 +86,10 @@ export const createSessionSchema = object({
 });
 export type CreateSessionRequest = InferType<typeof createSessionSchema>;
 
-const displayNameSchema = defineText('Name', 40).matches(/[\p{L}\p{N}]/u, 'Enter your name.');
+const displayNameSchema = defineText('Name', LIMITS.displayNameLength).matches(
+  /[\p{L}\p{N}]/u,
+  'Enter your name.',
+);
 
 export const updateUserSchema = object({
   schoolId: defineId('School'),

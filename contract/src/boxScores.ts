@@ -24,7 +24,7 @@ export const updateBoxScoreSchema = object({
     object({
       teamId: defineId('Team').required('Choose a team.'),
       userId: defineId('Player').required('Choose a player.'),
-      key: defineText('Stat', 30).required('Choose a stat.'),
+      key: defineText('Stat', LIMITS.statKeyLength).required('Choose a stat.'),
       value: defineInteger('A stat', 0, LIMITS.statValue).nullable().defined('Enter a value.'),
     }),
   )

@@ -53,6 +53,6 @@ export const seedBracketSchema = object({
 export type SeedBracketRequest = InferType<typeof seedBracketSchema>;
 
 export const createPlayoffsSchema = seedBracketSchema.shape({
-  name: defineText('Name', 60).required('Enter a name.'),
+  name: defineText('Name', LIMITS.leagueNameLength).required('Enter a name.'),
 });
 export type CreatePlayoffsRequest = InferType<typeof createPlayoffsSchema>;

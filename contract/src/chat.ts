@@ -1,12 +1,11 @@
+import {LIMITS} from './limits';
 import type {SportIcon} from './sports';
 
 export const CHAT_LIMITS = {
-  messageLength: 2000,
-  messagesPerMinute: 60,
-  defaultPageSize: 50,
-  maxPageSize: 500,
-  /** A channel's `unreadCount` saturates at this value. */
-  unreadCount: 100,
+  messageLength: LIMITS.messageLength,
+  defaultPageSize: LIMITS.defaultMessagesPerPage,
+  maxPageSize: LIMITS.messagesPerPage,
+  unreadCount: LIMITS.unreadCount,
 } as const;
 
 export interface ChatMessage {

@@ -1,6 +1,6 @@
 import {object, type InferType} from 'yup';
-import {CHAT_LIMITS} from './chat';
 import {defineId, defineMultilineText, defineText} from './fields';
+import {LIMITS} from './limits';
 
 // Nine digits always fit PostgreSQL's `integer`.
 const MESSAGE_ID_PATTERN = /^\d{1,9}$/;
@@ -14,8 +14,8 @@ export const joinChannelSchema = object({
 });
 
 export const sendMessageSchema = joinChannelSchema.shape({
-  body: defineMultilineText('A message', CHAT_LIMITS.messageLength).required('Write a message.'),
-  requestId: defineText('requestId', 64).min(1, 'requestId must not be empty.'),
+  body: defineMultilineText('A message', LIMITS.messageLength).required('Write a message.'),
+  requestId: defineText('requestId', LIMITS.requestIdLength).min(1, 'requestId must not be empty.'),
 });
 
 export const listMessagesSchema = object({
@@ -23,9 +23,9 @@ export const listMessagesSchema = object({
   before: defineMessageId('before'),
   limit: defineText('limit', 64).test(
     'pageSize',
-    `limit must be a whole number from 1 to ${CHAT_LIMITS.maxPageSize}.`,
+    `limit must be a whole number from 1 to ${LIMITS.messagesPerPage}.`,
     value =>
-      value === undefined || (/^[1-9]\d*$/.test(value) && Number(value) <= CHAT_LIMITS.maxPageSize),
+      value === undefined || (/^[1-9]\d*$/.test(value) && Number(value) <= LIMITS.messagesPerPage),
   ),
 });
 export type ListMessagesQuery = InferType<typeof listMessagesSchema>;

@@ -119,30 +119,32 @@ export const leagueRulesSchema = object({
           `A tournament holds at most ${LIMITS.teamsPerBracket} teams.`,
         ),
     }),
-  pointsWin: defineInteger('Points for a win', 0, 10).test(
+  pointsWin: defineInteger('Points for a win', 0, LIMITS.pointsPerResult).test(
     defineLowerBound('pointsTie', "A win can't be worth less than a tie."),
   ),
-  pointsTie: defineInteger('Points for a tie', 0, 10).test(
+  pointsTie: defineInteger('Points for a tie', 0, LIMITS.pointsPerResult).test(
     defineLowerBound('pointsLoss', "A tie can't be worth less than a loss."),
   ),
-  pointsLoss: defineInteger('Points for a loss', 0, 10),
+  pointsLoss: defineInteger('Points for a loss', 0, LIMITS.pointsPerResult),
 });
 
 /** With `id`, renames an existing division; without, adds one. */
 const divisionSchema = object({
   id: defineId('Division'),
-  name: defineText('A division name', 30).required('Name this division, or remove it.'),
+  name: defineText('A division name', LIMITS.divisionNameLength).required(
+    'Name this division, or remove it.',
+  ),
 })
   .typeError('Each division must have a name.')
   .required('Each division must have a name.');
 export type DivisionRequest = InferType<typeof divisionSchema>;
 
 export const createLeagueSchema = leagueRulesSchema.shape({
-  name: defineText('Name', 60).required('Enter a name.'),
+  name: defineText('Name', LIMITS.leagueNameLength).required('Enter a name.'),
   sport: defineText('Sport', LIMITS.sportNameLength).required('Choose a sport.'),
   status: defineEnum('Status', LEAGUE_STATUSES),
-  season: defineText('Season', 30).min(1, 'Enter a season.'),
-  gameMinutes: defineInteger('Game length', 5, 600),
+  season: defineText('Season', LIMITS.seasonLength).min(1, 'Enter a season.'),
+  gameMinutes: defineInteger('Game length', LIMITS.minGameMinutes, LIMITS.gameMinutes),
   divisions: array(divisionSchema)
     .typeError('Divisions must be a list.')
     .nonNullable('Divisions must be a list.')

@@ -1,18 +1,32 @@
-/** Returns a key under which names that differ only in case, accents or spacing are equal. */
+import {deburr} from 'es-toolkit/string/deburr';
+
+// Apostrophes, the soft hyphen, and zero-width and directional characters.
+const IGNORED_CHARACTERS = /['‘’\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g;
+
+/**
+ * Returns the form in which names are matched and searched: without case, accents, apostrophes or
+ * repeated spaces. In SQL, the result would depend on the database's locale.
+ */
 export function normalizeName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+  return (
+    deburr(name.normalize('NFKD').toLowerCase())
+      // A capital sigma becomes the final form at the end of a search prefix.
+      .replace(/ς/g, 'σ')
+      .replace(IGNORED_CHARACTERS, '')
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
+}
+
+export function isSameName(first: string, second: string): boolean {
+  return normalizeName(first) === normalizeName(second);
 }
 
 /** Ignores blank and non-string values, which a schema reports on the item itself. */
 export function hasDistinctNames(values: readonly unknown[]): boolean {
   const keys = values
     .filter(value => typeof value === 'string')
-    .map(normalizeName)
-    .filter(Boolean);
+    .filter(value => value.trim() !== '')
+    .map(normalizeName);
   return new Set(keys).size === keys.length;
 }

@@ -9,17 +9,13 @@ import {
   defineText,
 } from './fields';
 import type {Game} from './games';
+import {LIMITS} from './limits';
 import type {Matchup} from './outcomes';
 
 export const SCHEDULE_LIMITS = {
-  /** The number of days that one plan may span. */
-  days: 366,
-  startTimes: 24,
-  venues: 32,
-  gamesPerTeamPerDay: 10,
-  round: 999,
-  /** Games times the players of their teams, which bounds the duration of one publish. */
-  notificationsPerPublish: 200_000,
+  days: LIMITS.daysPerPlan,
+  startTimes: LIMITS.startTimesPerPlan,
+  venues: LIMITS.venuesPerPlan,
 } as const;
 
 export interface Slot {
@@ -65,8 +61,8 @@ const clockTimeSchema = defineText('Start time', 20)
   .transform(omitBlank)
   .matches(/^([01]?\d|2[0-3]):[0-5]\d$/, 'Start time must be a time such as 19:00.')
   .required('Choose a start time.');
-const venueSchema = defineText('Venue', 60).min(1, 'Enter a venue.');
-const reasonSchema = defineText('Reason', 120);
+const venueSchema = defineText('Venue', LIMITS.venueLength).min(1, 'Enter a venue.');
+const reasonSchema = defineText('Reason', LIMITS.changeReasonLength);
 const allowClashSchema = defineBoolean('allowClash');
 
 /** The form fields from which the app builds `startsAt`, and the venue. */
@@ -82,7 +78,7 @@ export const postGameSchema = object({
   awayTeamId: defineId('Away team').required('Choose the away team.'),
   startsAt: defineInstant('Start time').required('Choose a start time.'),
   venue: venueSchema.required('Enter a venue.'),
-  round: defineInteger('Round', 1, SCHEDULE_LIMITS.round),
+  round: defineInteger('Round', 1, LIMITS.round),
   allowClash: allowClashSchema,
 });
 export type PostGameRequest = InferType<typeof postGameSchema>;
@@ -104,25 +100,25 @@ export const slotPlanSchema = object({
     'The last day must be on or after the first day, and within a year of it.',
     (lastDay, {parent}) => {
       const dayOffset = (Date.parse(lastDay ?? '') - Date.parse(parent.firstDay)) / 86_400_000;
-      return Number.isNaN(dayOffset) || (dayOffset >= 0 && dayOffset < SCHEDULE_LIMITS.days);
+      return Number.isNaN(dayOffset) || (dayOffset >= 0 && dayOffset < LIMITS.daysPerPlan);
     },
   ),
   weekdays: defineList(defineInteger('Weekday', 1, 7).required('Choose a weekday.'), 'weekdays', 7)
     .min(1, 'Choose at least one weekday.')
     .required('Choose at least one weekday.'),
-  times: defineList(clockTimeSchema, 'start times', SCHEDULE_LIMITS.startTimes)
+  times: defineList(clockTimeSchema, 'start times', LIMITS.startTimesPerPlan)
     .min(1, 'Add a start time.')
     .required('Add a start time.'),
-  venues: defineList(venueSchema.required('Enter a venue.'), 'venues', SCHEDULE_LIMITS.venues)
+  venues: defineList(venueSchema.required('Enter a venue.'), 'venues', LIMITS.venuesPerPlan)
     .min(1, 'Add a venue.')
     .required('Add a venue.'),
   skipDays: defineList(
     definePickedDay('Day to skip').required('Choose the day to skip.'),
     'days to skip',
-    SCHEDULE_LIMITS.days,
+    LIMITS.daysPerPlan,
   ),
-  gameMinutes: defineInteger('Game length', 5, 600),
-  maxGamesPerDay: defineInteger('Games a day', 1, SCHEDULE_LIMITS.gamesPerTeamPerDay),
+  gameMinutes: defineInteger('Game length', LIMITS.minGameMinutes, LIMITS.gameMinutes),
+  maxGamesPerDay: defineInteger('Games a day', 1, LIMITS.gamesPerTeamPerDay),
 });
 export type SlotPlan = InferType<typeof slotPlanSchema>;
 
@@ -130,7 +126,7 @@ export const roundRobinSchema = slotPlanSchema.shape({
   /** How many times each pair of teams meets. */
   cycleCount: defineInteger('Times through', 1, 2),
   /** Stops after this round; null or absent plays every round. */
-  roundCount: defineInteger('Number of rounds', 1, SCHEDULE_LIMITS.round).nullable(),
+  roundCount: defineInteger('Number of rounds', 1, LIMITS.round).nullable(),
 });
 export type RoundRobinRequest = InferType<typeof roundRobinSchema>;
 

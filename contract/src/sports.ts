@@ -32,7 +32,9 @@ export interface Sport {
 export const createSportSchema = object({
   name: defineText('Name', LIMITS.sportNameLength).required('Enter a name.'),
   icon: defineEnum('Icon', SPORT_ICONS).required('Choose an icon.'),
-  statKeys: array(defineText('A stat name', 30).required('Name this stat, or remove it.'))
+  statKeys: array(
+    defineText('A stat name', LIMITS.statKeyLength).required('Name this stat, or remove it.'),
+  )
     .typeError('Stats must be a list.')
     .required('Stats must be a list.')
     .max(LIMITS.statKeysPerSport, `A sport can track at most ${LIMITS.statKeysPerSport} stats.`)

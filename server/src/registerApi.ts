@@ -23,6 +23,13 @@ export function registerApi(api: Api, context: RouteContext): void {
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'private, no-cache');
   });
+  // A handler that resolves to undefined answers 204.
+  api.addHook('onSend', (_request, reply, payload, done) => {
+    if (payload === undefined && reply.statusCode === 200) {
+      reply.status(204);
+    }
+    done();
+  });
   api.setNotFoundHandler(() => {
     throw new NotFoundError('page');
   });

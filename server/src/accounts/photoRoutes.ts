@@ -4,37 +4,39 @@ import type {FastifyRequest} from 'fastify';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
 import {BadRequestError, HttpError} from '../http/errors';
+import {RATE_LIMITS} from '../http/rateLimits';
 import {idParams} from '../http/validation';
 import {getPhoto, setPhoto} from './photos';
-import {createUserRateLimit} from './userRateLimit';
 
-const RATE_LIMIT = createUserRateLimit({maxPerMinute: 10});
+async function readFilePart(request: FastifyRequest) {
+  try {
+    const part = await request.file({throwFileSizeLimit: false});
+    return part && {content: await part.toBuffer(), isTruncated: part.file.truncated};
+  } catch {
+    throw new BadRequestError('Send the photo as the only part of a multipart form.');
+  }
+}
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  let upload;
-  try {
-    const file = await request.file();
-    upload = await file?.toBuffer();
-  } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? new HttpError(413, `A photo can be at most ${LIMITS.photoBytes / 1024 ** 2} MB.`)
-      : new BadRequestError('Send the photo as the only part of a multipart form.');
-  }
-  if (!upload) {
+  const part = await readFilePart(request);
+  if (!part) {
     throw new BadRequestError('Choose a photo to upload.');
   }
-  return upload;
+  if (part.isTruncated) {
+    throw new HttpError(413, `A photo can be at most ${LIMITS.photoBytes / 1024 ** 2} MB.`);
+  }
+  return part.content;
 }
 
 /** Needs its own plugin scope, so that no other route accepts multipart bodies. */
 export async function registerPhotoRoutes(api: Api, {db}: RouteContext): Promise<void> {
   await api.register(multipart, {limits: {fileSize: LIMITS.photoBytes, files: 1, fields: 0}});
 
-  api.put('/me/photo', {config: {rateLimit: RATE_LIMIT}}, async request =>
+  api.put('/me/photo', {config: {rateLimit: RATE_LIMITS.photoChange}}, async request =>
     setPhoto(db, request.viewer.userId, await readUpload(request)),
   );
 
-  api.delete('/me/photo', {config: {rateLimit: RATE_LIMIT}}, ({viewer}) =>
+  api.delete('/me/photo', {config: {rateLimit: RATE_LIMITS.photoChange}}, ({viewer}) =>
     setPhoto(db, viewer.userId, null),
   );
 

@@ -7,8 +7,6 @@ import {BadRequestError, NotFoundError, UnauthorizedError} from '../http/errors'
 import {publishChange} from '../realtime/events';
 import {getUser, publishRosterChange} from './profile';
 
-const MAX_MEGAPIXELS = 64;
-
 // Uploads are untrusted, so every other decoder, such as SVG's, is disabled.
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({
@@ -18,14 +16,17 @@ sharp.unblock({
 /** Returns an upright, square JPEG. sharp copies no metadata, such as the location, to its output. */
 async function encodePhoto(upload: Buffer): Promise<Buffer> {
   try {
-    return await sharp(upload, {autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1_000_000})
+    return await sharp(upload, {
+      autoOrient: true,
+      limitInputPixels: LIMITS.photoMegapixels * 1_000_000,
+    })
       .resize(LIMITS.photoSidePixels, LIMITS.photoSidePixels)
       .flatten({background: 'white'})
       .jpeg()
       .toBuffer();
   } catch {
     throw new BadRequestError(
-      `We couldn't read that photo. Use a JPEG, PNG or WebP of up to ${MAX_MEGAPIXELS} megapixels.`,
+      `We couldn't read that photo. Use a JPEG, PNG or WebP of up to ${LIMITS.photoMegapixels} megapixels.`,
     );
   }
 }

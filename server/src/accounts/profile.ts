@@ -1,10 +1,10 @@
 import type {UpdateUserRequest, User} from '@pinnie/contract/accounts';
+import {normalizeName} from '@pinnie/contract/names';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import {NotFoundError, RuleError, UnauthorizedError} from '../http/errors';
 import {publishChange} from '../realtime/events';
 import {listEligibleSchools} from './eligibleSchools';
-import {normalizeForSearch} from './schoolmates';
 
 export function getUser(db: Database, userId: string): Promise<User> {
   return db
@@ -72,7 +72,7 @@ export function updateUser(
       .updateTable('users')
       .set({
         ...changes,
-        searchName: changes.displayName && normalizeForSearch(changes.displayName),
+        searchName: changes.displayName && normalizeName(changes.displayName),
         notifyPrefs: sql`notify_prefs || ${JSON.stringify(notifyPrefs)}::jsonb`,
       })
       .where('id', '=', userId)

@@ -1,6 +1,7 @@
 import {searchSchoolmatesSchema, updateUserSchema} from '@pinnie/contract/accounts';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
+import {RATE_LIMITS} from '../http/rateLimits';
 import {idParams} from '../http/validation';
 import {listAdmins} from '../schools/adminRole';
 import {setAdminRole} from './admins';
@@ -11,9 +12,6 @@ import {getUser, updateUser} from './profile';
 import {searchSchoolmates} from './schoolmates';
 import {registerSessionCleanup} from './sessionCleanup';
 import {registerSignInRoutes} from './signInRoutes';
-import {createUserRateLimit} from './userRateLimit';
-
-const RATE_LIMIT = createUserRateLimit({maxPerMinute: 240});
 
 export function registerAccountRoutes(api: Api, routeContext: RouteContext): void {
   const context = {...routeContext, log: api.log};
@@ -31,18 +29,18 @@ export function registerAccountRoutes(api: Api, routeContext: RouteContext): voi
 
   api.patch(
     '/me',
-    {config: {access: 'account', rateLimit: RATE_LIMIT}, schema: {body: updateUserSchema}},
+    {
+      config: {access: 'account', rateLimit: RATE_LIMITS.profileEdit},
+      schema: {body: updateUserSchema},
+    },
     ({session, body}) => updateUser(db, session.userId, body),
   );
 
-  api.delete('/me', {config: {access: 'account'}}, async ({session}, reply) => {
-    await deleteAccount(db, session);
-    return reply.status(204).send();
-  });
+  api.delete('/me', {config: {access: 'account'}}, ({session}) => deleteAccount(db, session));
 
   api.get(
     '/users',
-    {config: {rateLimit: RATE_LIMIT}, schema: {querystring: searchSchoolmatesSchema}},
+    {config: {rateLimit: RATE_LIMITS.search}, schema: {querystring: searchSchoolmatesSchema}},
     ({viewer, query}) => searchSchoolmates(db, viewer, query.search),
   );
 

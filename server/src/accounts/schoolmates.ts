@@ -1,14 +1,9 @@
 import type {Schoolmate} from '@pinnie/contract/accounts';
 import {LIMITS} from '@pinnie/contract/limits';
-import {deburr} from 'es-toolkit/string';
+import {normalizeName} from '@pinnie/contract/names';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import type {Viewer} from '../http/viewer';
-
-/** Removes case, accents and apostrophes. In SQL the result would depend on the database's locale. */
-export function normalizeForSearch(text: string): string {
-  return deburr(text.normalize('NFKD').toLowerCase()).replace(/['’]/g, '');
-}
 
 /** Lists the schoolmates whose name contains every word of `search`, word prefixes first. */
 export async function searchSchoolmates(
@@ -16,7 +11,7 @@ export async function searchSchoolmates(
   viewer: Viewer,
   search: string,
 ): Promise<Schoolmate[]> {
-  const phrase = normalizeForSearch(search).trim();
+  const phrase = normalizeName(search).trim();
   if (phrase === '') {
     return [];
   }

@@ -1,5 +1,5 @@
-import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import type {Api} from '../http/api';
 import type {Connection} from '../realtime/socketRegistry';
 import type {AccountContext} from './accountContext';
@@ -19,7 +19,7 @@ async function disconnectEndedSessions(db: Database, connections: Connection[]):
   const activeSessions = await db
     .selectFrom('sessions')
     .select('id')
-    .where('id', '=', sql<string>`any(${sessionIds}::uuid[])`)
+    .where('id', '=', matchAny(sessionIds))
     .execute();
   const activeIds = new Set(activeSessions.map(session => session.id));
   terminateConnections(connections.filter(({sessionId}) => !activeIds.has(sessionId)));

@@ -1,3 +1,4 @@
+import {LIMITS} from '@pinnie/contract/limits';
 import type {Database} from '../db/database';
 import {addSecondsToNow, NOW} from '../db/expressions';
 import type {Session} from '../http/viewer';
@@ -5,7 +6,7 @@ import {publishEvents} from '../realtime/events';
 import {generateToken, hashSecret} from './secrets';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = LIMITS.sessionIdleDays * DAY_MS;
 
 /** Returns the new session's bearer token. Only its hash is stored. */
 export async function createSession(db: Database, userId: string): Promise<string> {

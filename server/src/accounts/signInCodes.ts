@@ -7,9 +7,6 @@ import {RecipientRejectedError} from '../mailer';
 import type {AccountContext} from './accountContext';
 import {hashSecret} from './secrets';
 
-const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPTS = 5;
-const MAX_CODES_PER_HOUR = 5;
 const HOUR_SECONDS = 3600;
 
 function generateCode(): string {
@@ -26,7 +23,7 @@ function reserveCode(db: Database, email: string, code: string): Promise<string>
       .where('email', '=', email)
       .where('createdAt', '>', addSecondsToNow(-HOUR_SECONDS))
       .executeTakeFirstOrThrow();
-    if (recentCount >= MAX_CODES_PER_HOUR) {
+    if (recentCount >= LIMITS.signInCodesPerHour) {
       throw new RateLimitError("You've asked for too many codes. Try again in an hour.");
     }
     const {id} = await trx
@@ -61,7 +58,7 @@ export async function sendSignInCode(
     await mailer.send({
       to: email,
       subject: `${code} is your Pinnie sign-in code`,
-      text: `Enter ${code} in Pinnie to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
+      text: `Enter ${code} in Pinnie to sign in. It works once, for ${LIMITS.signInCodeMinutes} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
     });
   } catch (error) {
     await db.deleteFrom('signInCodes').where('id', '=', codeId).execute();
@@ -92,8 +89,8 @@ export async function redeemSignInCode(db: Database, email: string, code: string
     }))
     .where('email', '=', email)
     .where('isActive', '=', true)
-    .where('attemptCount', '<', MAX_ATTEMPTS)
-    .where('createdAt', '>', addSecondsToNow(-CODE_LIFETIME_MINUTES * 60))
+    .where('attemptCount', '<', LIMITS.signInCodeAttempts)
+    .where('createdAt', '>', addSecondsToNow(-LIMITS.signInCodeMinutes * 60))
     .returning('isActive')
     .executeTakeFirstOrThrow(
       () => new UnauthorizedError('That code has expired. Ask for a new one.'),

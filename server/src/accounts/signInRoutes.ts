@@ -2,13 +2,13 @@ import {createSessionSchema, startSignInSchema} from '@pinnie/contract/accounts'
 import {defineText} from '@pinnie/contract/fields';
 import {object} from 'yup';
 import type {Api} from '../http/api';
+import {RATE_LIMITS} from '../http/rateLimits';
 import type {AccountContext} from './accountContext';
 import {endSession} from './sessions';
 import {completeSignIn, startSignIn} from './signIn';
 import {handleSsoCallback} from './sso/callback';
 
-// A whole campus shares one IP address, so this limit is high. The strict limit is per email.
-const SIGN_IN_CONFIG = {access: 'public', rateLimit: {max: 3000, timeWindow: '1 minute'}} as const;
+const SIGN_IN_CONFIG = {access: 'public', rateLimit: RATE_LIMITS.signIn} as const;
 
 const callbackQuerySchema = object({state: defineText('State', 64).default('')});
 
@@ -34,8 +34,7 @@ export function registerSignInRoutes(api: Api, context: AccountContext): void {
     ({body}) => completeSignIn(db, body),
   );
 
-  api.delete('/auth/session', {config: {access: 'account'}}, async ({session}, reply) => {
-    await endSession(db, session);
-    return reply.status(204).send();
-  });
+  api.delete('/auth/session', {config: {access: 'account'}}, ({session}) =>
+    endSession(db, session),
+  );
 }

@@ -3,18 +3,24 @@ import type {
   CreateAnnouncementRequest,
   UpdateAnnouncementRequest,
 } from '@pinnie/contract/announcements';
-import {union} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import type {Database, DatabaseTransaction} from '../db/database';
 import {addSecondsToNow, NOW} from '../db/expressions';
 import type {Viewer} from '../http/viewer';
 import {queueNotifications} from '../notifications/queueNotifications';
 import {publishChange} from '../realtime/events';
-import {listAdminIds} from '../schools/listAdminIds';
 import {lockLeague} from '../schools/scope';
-import {listAudienceIds} from './audience';
 import {getAnnouncement, selectAnnouncements} from './queries';
 
 const RETRY_WINDOW_SECONDS = 300;
+
+function listAudience(db: Database, leagueId: string) {
+  return db
+    .selectFrom('channelMembers')
+    .select(['userId', 'source'])
+    .where('leagueId', '=', leagueId)
+    .execute();
+}
 
 /** Invalidates the league's tab for the school, and the feed and inbox for those who have it there. */
 async function publishAnnouncementChange(
@@ -22,7 +28,8 @@ async function publishAnnouncementChange(
   {schoolId}: Viewer,
   leagueId: string,
 ) {
-  const userIds = union(await listAudienceIds(trx, leagueId), await listAdminIds(trx, schoolId));
+  const audience = await listAudience(trx, leagueId);
+  const userIds = uniq(audience.map(member => member.userId));
   await publishChange(trx, {schoolId}, [{type: 'Announcements', id: leagueId}]);
   await publishChange(trx, {userIds}, [{type: 'Announcements'}, {type: 'Notifications'}]);
 }
@@ -49,6 +56,7 @@ export function postAnnouncement(
       .values(row)
       .returning('id')
       .executeTakeFirstOrThrow();
+    const players = (await listAudience(trx, leagueId)).filter(({source}) => source !== 'admin');
     await queueNotifications(trx, [
       {
         kind: 'announcement',
@@ -56,7 +64,7 @@ export function postAnnouncement(
         topic: league.name,
         announcementId: id,
         leagueId,
-        audience: {userIds: await listAudienceIds(trx, leagueId)},
+        audience: {userIds: players.map(player => player.userId)},
       },
     ]);
     await publishAnnouncementChange(trx, viewer, leagueId);

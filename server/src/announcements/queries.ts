@@ -2,10 +2,10 @@ import type {Announcement} from '@pinnie/contract/announcements';
 import {LIMITS} from '@pinnie/contract/limits';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {matchAnyRow} from '../db/expressions';
 import {NotFoundError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {isLeagueVisible, requireLeague, type Scope} from '../schools/scope';
-import {selectAudience} from './audience';
 
 export function selectAnnouncements(db: Database, scope: Scope) {
   return db
@@ -61,8 +61,9 @@ export function listViewerAnnouncements(
   beforeId?: string,
 ): Promise<Announcement[]> {
   const page = selectPage(db, viewer, beforeId);
-  const leagueIds = selectAudience(db)
-    .select('audience.leagueId')
+  const leagueIds = db
+    .selectFrom('channelMembers')
+    .select('channelMembers.leagueId')
     .where('userId', '=', viewer.userId);
-  return (viewer.isAdmin ? page : page.where('leagueId', 'in', leagueIds)).execute();
+  return (viewer.isAdmin ? page : page.where('leagueId', '=', matchAnyRow(leagueIds))).execute();
 }

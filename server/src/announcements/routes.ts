@@ -39,9 +39,6 @@ export function registerAnnouncementRoutes(api: Api, {db}: RouteContext): void {
   api.delete(
     '/announcements/:id',
     {config: {access: 'admin'}, schema: {params: idParams}},
-    async ({viewer, params}, reply) => {
-      await deleteAnnouncement(db, viewer, params.id);
-      return reply.status(204).send();
-    },
+    ({viewer, params}) => deleteAnnouncement(db, viewer, params.id),
   );
 }

@@ -36,7 +36,7 @@ export function lockChannel(
     .executeTakeFirstOrThrow(() => new NotFoundError('chat'));
 }
 
-export async function listMemberIds(db: Database, channelId: string): Promise<string[]> {
+export async function listChannelMemberIds(db: Database, channelId: string): Promise<string[]> {
   const members = await db
     .selectFrom('channelMembers')
     .select('userId')

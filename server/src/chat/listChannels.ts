@@ -1,7 +1,9 @@
-import {CHAT_LIMITS, type Channel} from '@pinnie/contract/chat';
+import type {Channel} from '@pinnie/contract/chat';
+import {LIMITS} from '@pinnie/contract/limits';
 import {sql} from 'kysely';
 import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../db/database';
+import {matchAnyRow} from '../db/expressions';
 import {selectAccessibleChannelIds} from './channelAccess';
 import {selectMessages} from './messageQueries';
 
@@ -13,7 +15,7 @@ const UNREAD_COUNT = sql<number>`(
     select from messages
     where channel_id = channels.id and sequence > ${LAST_READ_SEQUENCE} and body is not null
     order by sequence desc
-    limit ${sql.lit(CHAT_LIMITS.unreadCount)}
+    limit ${sql.lit(LIMITS.unreadCount)}
   ) unread
 )`;
 
@@ -23,9 +25,6 @@ const MEMBER_COUNT = sql<number | null>`case when teams.id is not null then (
 
 /** Returns team chats by name, then league channels with the latest league first. */
 export async function listChannels(db: Database, userId: string): Promise<Channel[]> {
-  // With `in`, the planner overestimates the row count enough to JIT-compile the query, which takes
-  // far longer than running it.
-  const channelIds = sql<string[]>`array(${selectAccessibleChannelIds(db, userId)})`;
   const rows = await db
     .selectFrom('channels')
     .leftJoin('teams', 'teams.id', 'channels.teamId')
@@ -51,7 +50,7 @@ export async function listChannels(db: Database, userId: string): Promise<Channe
       sql<string>`${LAST_READ_SEQUENCE}::text`.as('lastReadId'),
       UNREAD_COUNT.as('unreadCount'),
     ])
-    .where('channels.id', '=', eb => eb.fn.any(channelIds))
+    .where('channels.id', '=', matchAnyRow(selectAccessibleChannelIds(db, userId)))
     .orderBy('teams.name')
     .orderBy('leagues.regCloses', 'desc')
     .orderBy('leagues.name')

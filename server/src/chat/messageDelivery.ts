@@ -2,25 +2,9 @@ import type {MessageKey} from '@pinnie/contract/chat';
 import {partition} from 'es-toolkit';
 import type {RouteContext} from '../context';
 import {sendFrame, type Connection} from '../realtime/socketRegistry';
-import {listMemberIds} from './channelAccess';
+import {createKeyedQueue} from '../utils/keyedQueue';
+import {listChannelMemberIds} from './channelAccess';
 import {findMessage} from './messageQueries';
-
-/** Returns a function that runs the tasks of each key one at a time, in call order. */
-function createKeyedQueue() {
-  const lastTasks = new Map<string, Promise<void>>();
-
-  return async function enqueueTask(key: string, runTask: () => Promise<void>): Promise<void> {
-    const task = (lastTasks.get(key) ?? Promise.resolve()).then(runTask, runTask);
-    lastTasks.set(key, task);
-    try {
-      await task;
-    } finally {
-      if (lastTasks.get(key) === task) {
-        lastTasks.delete(key);
-      }
-    }
-  };
-}
 
 /** Forwards the chat events of every server process to the sockets of this one. */
 export function startMessageDelivery({db, events, sockets}: RouteContext) {
@@ -33,7 +17,7 @@ export function startMessageDelivery({db, events, sockets}: RouteContext) {
 
   /** Membership is read for each event, so a join grants nothing once access has ended. */
   async function listRecipients(channelId: string): Promise<Connection[]> {
-    return sockets.listFor({userIds: await listMemberIds(db, channelId)});
+    return sockets.listFor({userIds: await listChannelMemberIds(db, channelId)});
   }
 
   async function deliverMessage(messageKey: MessageKey): Promise<void> {

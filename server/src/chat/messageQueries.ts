@@ -1,5 +1,6 @@
-import {CHAT_LIMITS, type ChatMessage, type MessageKey} from '@pinnie/contract/chat';
+import type {ChatMessage, MessageKey} from '@pinnie/contract/chat';
 import type {ListMessagesQuery} from '@pinnie/contract/chatSchemas';
+import {LIMITS} from '@pinnie/contract/limits';
 import {sql, type NotNull} from 'kysely';
 import type {Database} from '../db/database';
 import {requireChannel} from './channelAccess';
@@ -44,7 +45,7 @@ export async function listMessages(
   const query = selectMessages(db)
     .where('channelId', '=', channelId)
     .$if(before !== undefined, qb => qb.where('sequence', '<', Number(before)))
-    .limit(Number(limit ?? CHAT_LIMITS.defaultPageSize));
+    .limit(Number(limit ?? LIMITS.defaultMessagesPerPage));
   if (after !== undefined) {
     return query.where('sequence', '>', Number(after)).orderBy('sequence').execute();
   }

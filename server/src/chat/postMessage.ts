@@ -1,4 +1,5 @@
-import {CHAT_LIMITS, type MessageKey, type SendMessageRequest} from '@pinnie/contract/chat';
+import type {MessageKey, SendMessageRequest} from '@pinnie/contract/chat';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {Database} from '../db/database';
 import {acquireLock, addSecondsToNow, ROW_COUNT} from '../db/expressions';
 import {RateLimitError} from '../http/errors';
@@ -14,7 +15,7 @@ async function assertWithinRateLimit(db: Database, authorId: string): Promise<vo
     .where('authorId', '=', authorId)
     .where('createdAt', '>', addSecondsToNow(-60))
     .executeTakeFirstOrThrow();
-  if (messageCount >= CHAT_LIMITS.messagesPerMinute) {
+  if (messageCount >= LIMITS.messagesPerMinute) {
     throw new RateLimitError("You're sending messages too fast. Try again in a minute.");
   }
 }

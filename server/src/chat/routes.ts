@@ -44,10 +44,8 @@ export function registerChatRoutes(api: Api, context: RouteContext): void {
   api.delete(
     '/channels/:id/messages/:messageId',
     {schema: {params: idParams.concat(messageIdSchema)}},
-    async ({viewer, params}, reply) => {
-      await deleteMessage(db, viewer, {channelId: params.id, messageId: params.messageId});
-      return reply.status(204).send();
-    },
+    ({viewer, params}) =>
+      deleteMessage(db, viewer, {channelId: params.id, messageId: params.messageId}),
   );
 
   api.post(

@@ -3,6 +3,7 @@ import type {Resource} from '@pinnie/contract/resources';
 import {uniq} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Database, DatabaseTransaction} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {findApprovedMembership} from '../leagues/approvedMemberships';
@@ -87,8 +88,8 @@ export async function deactivateFreeAgentPosts(
   const posts = await trx
     .updateTable('freeAgentPosts')
     .set({active: false})
-    .where('userId', '=', eb => eb.fn.any(eb.val(userIds)))
-    .where('leagueId', '=', eb => eb.fn.any(eb.val(leagueIds)))
+    .where('userId', '=', matchAny(userIds))
+    .where('leagueId', '=', matchAny(leagueIds))
     .where('active', '=', true)
     .returning(['leagueId', 'userId'])
     .execute();

@@ -1,6 +1,7 @@
 import {saveFreeAgentPostSchema} from '@pinnie/contract/freeAgents';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
+import {RATE_LIMITS} from '../http/rateLimits';
 import {idParams} from '../http/validation';
 import {listFreeAgentPosts, saveFreeAgentPost, withdrawFreeAgentPost} from './freeAgentPosts';
 
@@ -11,16 +12,14 @@ export function registerFreeAgentRoutes(api: Api, {db}: RouteContext): void {
 
   api.post(
     '/leagues/:id/free-agents',
-    {schema: {params: idParams, body: saveFreeAgentPostSchema}},
+    {
+      config: {rateLimit: RATE_LIMITS.teamWrite},
+      schema: {params: idParams, body: saveFreeAgentPostSchema},
+    },
     ({viewer, params, body}) => saveFreeAgentPost(db, viewer, params.id, body),
   );
 
-  api.delete(
-    '/leagues/:id/free-agents/me',
-    {schema: {params: idParams}},
-    async ({viewer, params}, reply) => {
-      await withdrawFreeAgentPost(db, viewer, params.id);
-      return reply.status(204).send();
-    },
+  api.delete('/leagues/:id/free-agents/me', {schema: {params: idParams}}, ({viewer, params}) =>
+    withdrawFreeAgentPost(db, viewer, params.id),
   );
 }

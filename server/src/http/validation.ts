@@ -8,6 +8,7 @@ export interface YupTypeProvider extends FastifyTypeProvider {
 }
 
 export const idParams = object({id: defineId('Id').required()});
+export const leagueTeamParams = idParams.shape({teamId: defineId('Team').required()});
 
 /** Returns `input` normalized by `schema`, without unknown keys, or throws a `BadRequestError`. */
 export function parseInput<Output>(schema: Schema<Output>, input: unknown): Output {

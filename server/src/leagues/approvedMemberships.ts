@@ -1,4 +1,5 @@
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 
 /** Selects one row for each current member of each approved team. */
 export function selectApprovedMemberships(db: Database) {
@@ -17,6 +18,6 @@ export function findApprovedMembership(db: Database, userId: string, leagueIds: 
     .innerJoin('leagues', 'leagues.id', 'registrations.leagueId')
     .select('leagues.name as leagueName')
     .where('userId', '=', userId)
-    .where('leagueId', '=', eb => eb.fn.any(eb.val(leagueIds)))
+    .where('leagueId', '=', matchAny(leagueIds))
     .executeTakeFirst();
 }

@@ -1,7 +1,7 @@
 import type {DivisionRequest} from '@pinnie/contract/leagues';
 import {formatCount} from '@pinnie/contract/wording';
 import type {DatabaseTransaction, Row} from '../db/database';
-import {ROW_COUNT} from '../db/expressions';
+import {matchAny, ROW_COUNT} from '../db/expressions';
 import {NotFoundError, RuleError} from '../http/errors';
 
 /** `teamCount` includes withdrawn teams that have games, because they keep their standings row. */
@@ -55,11 +55,7 @@ export async function replaceDivisions(
   if (removed.length > 0) {
     await trx
       .deleteFrom('divisions')
-      .where(
-        'id',
-        'in',
-        removed.map(({id}) => id),
-      )
+      .where('id', '=', matchAny(removed.map(({id}) => id)))
       .execute();
   }
   if (divisions.length > 0) {

@@ -1,6 +1,6 @@
-import {normalizeName} from '@pinnie/contract/names';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {isSameVenue} from '../games/venueNames';
 import {RuleError} from '../http/errors';
 import type {LeagueChange} from './editRules';
 
@@ -39,7 +39,7 @@ async function assertNoNewOverlap(db: Database, {before, after}: LeagueChange) {
     .where('next.startsAt', '<', addMinutesToStart(after.gameMinutes))
     .execute();
   for (const {venue, nextVenue, hasSharedTeam} of successions) {
-    const hasSharedVenue = venue && nextVenue && normalizeName(venue) === normalizeName(nextVenue);
+    const hasSharedVenue = isSameVenue(venue, nextVenue);
     if (hasSharedVenue || hasSharedTeam) {
       throw new RuleError(
         `Games of ${after.gameMinutes} minutes would overlap ${hasSharedVenue ? `at ${venue}` : 'for a team that plays back to back'}. Move them further apart first.`,

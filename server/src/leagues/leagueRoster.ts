@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {RuleError} from '../http/errors';
 
 /**
@@ -23,7 +24,7 @@ export async function assertTeamsApproved(
     .select('teamId')
     .where('deletedAt', 'is', null)
     .where('leagueId', '=', leagueId)
-    .where('teamId', 'in', teamIds)
+    .where('teamId', '=', matchAny(teamIds))
     .where('status', '=', 'approved')
     .execute();
   if (approved.length < new Set(teamIds).size) {

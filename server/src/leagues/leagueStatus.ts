@@ -1,6 +1,6 @@
 import type {LeagueStatus} from '@pinnie/contract/leagues';
 import type {Database, DatabaseTransaction, Row} from '../db/database';
-import {NOW} from '../db/expressions';
+import {CLOCK_TIMESTAMP} from '../db/expressions';
 import {publishChange} from '../realtime/events';
 
 export function publishLeagueChange(
@@ -21,7 +21,7 @@ export async function setLeagueStatus(
   }
   await trx
     .updateTable('leagues')
-    .set({status, completedAt: status === 'completed' ? NOW : null})
+    .set({status, completedAt: status === 'completed' ? CLOCK_TIMESTAMP : null})
     .where('id', '=', league.id)
     .execute();
   await publishLeagueChange(trx, league);

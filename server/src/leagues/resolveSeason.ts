@@ -1,4 +1,4 @@
-import {normalizeName} from '@pinnie/contract/names';
+import {isSameName} from '@pinnie/contract/names';
 import type {Database} from '../db/database';
 import type {Scope} from '../schools/scope';
 
@@ -16,5 +16,5 @@ export async function resolveSeason(
     .where('schoolId', '=', schoolId)
     .where('id', 'is distinct from', excludedLeagueId)
     .execute();
-  return rows.find(row => normalizeName(row.season) === normalizeName(season))?.season ?? season;
+  return rows.find(row => isSameName(row.season, season))?.season ?? season;
 }

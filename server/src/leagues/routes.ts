@@ -47,9 +47,6 @@ export function registerLeagueRoutes(api: Api, context: RouteContext): void {
   api.delete(
     '/leagues/:id',
     {config: {access: 'admin'}, schema: {params: idParams}},
-    async ({viewer, params}, reply) => {
-      await deleteLeague(db, viewer, params.id);
-      return reply.status(204).send();
-    },
+    ({viewer, params}) => deleteLeague(db, viewer, params.id),
   );
 }

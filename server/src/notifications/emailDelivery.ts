@@ -2,7 +2,7 @@ import {groupBy} from 'es-toolkit';
 import type {FastifyBaseLogger} from 'fastify';
 import type {Expression} from 'kysely';
 import type {Database} from '../db/database';
-import {addSecondsToNow, NOW} from '../db/expressions';
+import {addSecondsToNow, matchAny, NOW} from '../db/expressions';
 import {RecipientRejectedError, type Mailer} from '../mailer';
 import {composeEmail} from './composeEmail';
 import {NOTIFICATION_COLUMNS} from './inbox';
@@ -52,7 +52,7 @@ async function sendEmail(
   const notifications = await db
     .selectFrom('notifications')
     .select(NOTIFICATION_COLUMNS)
-    .where('id', 'in', notificationIds)
+    .where('id', '=', matchAny(notificationIds))
     .orderBy('id')
     .execute();
   if (recipient?.notifyPrefs.email && notifications.length > 0) {
@@ -79,7 +79,7 @@ async function deliverToUser(
     .updateTable('notificationRecipients')
     .set({emailDueAt})
     .where('userId', '=', userId)
-    .where('notificationId', 'in', notificationIds)
+    .where('notificationId', '=', matchAny(notificationIds))
     .where('emailDueAt', 'is not', null)
     .execute();
   return emailDueAt === null;

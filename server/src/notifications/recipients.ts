@@ -1,7 +1,8 @@
 import type {NotifyPrefs} from '@pinnie/contract/accounts';
 import type {NotificationKind, NotificationTarget} from '@pinnie/contract/notifications';
-import {groupBy} from 'es-toolkit';
+import {groupBy, uniq} from 'es-toolkit';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 
 export interface NotificationDraft extends Partial<NotificationTarget> {
   kind: NotificationKind;
@@ -23,19 +24,19 @@ function isEnabled(kind: NotificationKind, preferences: NotifyPrefs): boolean {
 
 /** Lists users with the team id or user id (`sourceId`) through which an audience includes them. */
 function listCandidates(db: Database, drafts: NotificationDraft[]) {
-  const teamIds = [...new Set(drafts.flatMap(draft => draft.audience.teamIds ?? []))];
-  const userIds = [...new Set(drafts.flatMap(draft => draft.audience.userIds ?? []))];
+  const teamIds = uniq(drafts.flatMap(draft => draft.audience.teamIds ?? []));
+  const userIds = uniq(drafts.flatMap(draft => draft.audience.userIds ?? []));
   return db
     .selectFrom('teamMembers')
     .innerJoin('users', 'users.id', 'teamMembers.userId')
     .select(['teamId as sourceId', 'users.id', 'notifyPrefs'])
-    .where('teamId', '=', eb => eb.fn.any(eb.val(teamIds)))
+    .where('teamId', '=', matchAny(teamIds))
     .where('leftAt', 'is', null)
     .unionAll(
       db
         .selectFrom('users')
         .select(['id as sourceId', 'id', 'notifyPrefs'])
-        .where('id', '=', eb => eb.fn.any(eb.val(userIds))),
+        .where('id', '=', matchAny(userIds)),
     )
     .execute();
 }
@@ -53,6 +54,6 @@ export async function addressNotifications(
     const recipients = [...teamIds, ...userIds]
       .flatMap(sourceId => candidatesBySource[sourceId] ?? [])
       .filter(user => isEnabled(notification.kind, user.notifyPrefs));
-    return {...notification, userIds: [...new Set(recipients.map(user => user.id))]};
+    return {...notification, userIds: uniq(recipients.map(user => user.id))};
   });
 }

@@ -8,13 +8,8 @@ export function registerNotificationRoutes(api: Api, {db, frames}: RouteContext)
     listNotifications(db, viewer.userId, query.before),
   );
 
-  api.post(
-    '/notifications/read',
-    {schema: {body: notificationReferenceSchema}},
-    async ({viewer, body}, reply) => {
-      await markNotificationsRead(db, viewer.userId, body.id);
-      return reply.status(204).send();
-    },
+  api.post('/notifications/read', {schema: {body: notificationReferenceSchema}}, ({viewer, body}) =>
+    markNotificationsRead(db, viewer.userId, body.id),
   );
 
   frames.register('ack', notificationReferenceSchema, ({userId}, {id}) =>

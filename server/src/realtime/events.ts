@@ -1,5 +1,6 @@
 import type {ServerFrame} from '@pinnie/contract/frames';
 import type {Resource} from '@pinnie/contract/resources';
+import {chunk} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
 
@@ -30,10 +31,7 @@ function splitAudience(audience: Audience): Audience[] {
   if ('schoolId' in audience) {
     return [audience];
   }
-  const eventCount = Math.ceil(audience.userIds.length / USERS_PER_EVENT);
-  return Array.from({length: eventCount}, (_, index) => ({
-    userIds: audience.userIds.slice(index * USERS_PER_EVENT, (index + 1) * USERS_PER_EVENT),
-  }));
+  return chunk(audience.userIds, USERS_PER_EVENT).map(userIds => ({userIds}));
 }
 
 export function publishFrames(

@@ -1,5 +1,6 @@
 import {defineText} from '@pinnie/contract/fields';
 import type {ClientFrame} from '@pinnie/contract/frames';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {FastifyBaseLogger} from 'fastify';
 import {object, type Schema} from 'yup';
 import {convertToHttpError} from '../http/errorHandler';
@@ -13,7 +14,7 @@ export type FrameRouter = ReturnType<typeof createFrameRouter>;
 
 const envelopeSchema = object({
   type: defineText('Frame type', 20).required('A frame needs a type.'),
-  requestId: defineText('requestId', 64),
+  requestId: defineText('requestId', LIMITS.requestIdLength),
 });
 
 function parseJson(payload: string): unknown {

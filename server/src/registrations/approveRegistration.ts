@@ -15,7 +15,7 @@ import {publishApprovedTeamsChange, queueTeamNotifications} from '../teams/teamE
 import {assertEligible} from './eligibility';
 import {
   assertCanDecide,
-  assertLeagueUnfinished,
+  assertTeamsEditable,
   lockRegistration,
   saveRegistrationStatus,
   type RegistrationContext,
@@ -26,7 +26,7 @@ async function assertApprovable(
   viewer: Viewer,
   {registration, league, team}: RegistrationContext,
 ): Promise<void> {
-  assertLeagueUnfinished(league);
+  assertTeamsEditable(league);
   if (registration.status === 'withdrawn') {
     throw new RuleError(`${team.name} has withdrawn from ${league.name}.`);
   }

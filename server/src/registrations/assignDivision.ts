@@ -4,7 +4,7 @@ import {NotFoundError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {runWithSchoolLock} from '../schools/scope';
 import {publishApprovedTeamsChange, publishTeamChange} from '../teams/teamEvents';
-import {assertLeagueUnfinished, lockRegistration} from './registrationStatus';
+import {assertTeamsEditable, lockRegistration} from './registrationStatus';
 
 /** A null `divisionId` takes the team out of its division. */
 export function assignDivision(
@@ -15,7 +15,7 @@ export function assignDivision(
 ): Promise<Registration> {
   return runWithSchoolLock(db, viewer, async trx => {
     const {registration, league, team} = await lockRegistration(trx, viewer, id);
-    assertLeagueUnfinished(league);
+    assertTeamsEditable(league);
     if (divisionId && !league.divisions.some(division => division.id === divisionId)) {
       throw new NotFoundError('division');
     }

@@ -45,7 +45,7 @@ export function assertCanDecide({isAdmin}: Viewer): void {
   }
 }
 
-export function assertLeagueUnfinished({name, status}: League): void {
+export function assertTeamsEditable({name, status}: League): void {
   if (status === 'completed') {
     throw new RuleError(`${name} is finished, so its teams can't change.`);
   }

@@ -5,6 +5,7 @@ import {
 } from '@pinnie/contract/registrations';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
+import {RATE_LIMITS} from '../http/rateLimits';
 import {idParams} from '../http/validation';
 import {approveRegistration} from './approveRegistration';
 import {assignDivision} from './assignDivision';
@@ -20,8 +21,10 @@ export function registerRegistrationRoutes(api: Api, {db}: RouteContext): void {
     ({viewer, params}) => listRegistrations(db, viewer, params.id),
   );
 
-  api.post('/registrations', {schema: {body: createRegistrationSchema}}, ({viewer, body}) =>
-    registerTeam(db, viewer, body),
+  api.post(
+    '/registrations',
+    {config: {rateLimit: RATE_LIMITS.teamWrite}, schema: {body: createRegistrationSchema}},
+    ({viewer, body}) => registerTeam(db, viewer, body),
   );
 
   api.patch(

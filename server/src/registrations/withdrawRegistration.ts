@@ -10,11 +10,7 @@ import {stopForming} from '../teams/forming';
 import {findEntry} from '../teams/leagueEntries';
 import {assertCaptainOrAdmin, listMemberIds} from '../teams/members';
 import {publishApprovedTeamsChange, queueTeamNotifications} from '../teams/teamEvents';
-import {
-  assertLeagueUnfinished,
-  lockRegistration,
-  saveRegistrationStatus,
-} from './registrationStatus';
+import {assertTeamsEditable, lockRegistration, saveRegistrationStatus} from './registrationStatus';
 
 /** A cancelled bracket game counts as unplayed, because the next round needs its winner. */
 function listUnplayedGames(db: Database, {leagueId, teamId}: Registration) {
@@ -71,7 +67,7 @@ export function withdrawRegistration(
     if (context.registration.status === 'withdrawn') {
       return context.registration;
     }
-    assertLeagueUnfinished(league);
+    assertTeamsEditable(league);
     const entry = await findEntry(trx, team.id, league.id);
     if (entry?.hasGames && !viewer.isAdmin) {
       throw new RuleError(`${team.name} has games, so only a league admin can withdraw it.`);

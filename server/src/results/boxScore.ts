@@ -4,6 +4,7 @@ import {listTeamIds} from '@pinnie/contract/outcomes';
 import {groupBy, uniqBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {publishGameChanges} from '../games/gameEvents';
 import {getGame} from '../games/queries';
 import {BadRequestError, RuleError} from '../http/errors';
@@ -28,7 +29,7 @@ async function loadBoxScore(db: Database, game: Game): Promise<BoxScore> {
     .innerJoin('users', 'users.id', 'userId')
     .select(['teamId', 'userId', 'displayName', 'photoUrl'])
     .where('leagues.id', '=', game.leagueId)
-    .where('teamId', '=', eb => eb.fn.any(eb.val(listTeamIds(game))))
+    .where('teamId', '=', matchAny(listTeamIds(game)))
     .where(IS_ON_LEAGUE_ROSTER)
     .orderBy('displayName')
     .execute();

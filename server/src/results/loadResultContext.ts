@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Database, Row} from '../db/database';
+import {matchAnyRow} from '../db/expressions';
 import {selectGames} from '../games/queries';
 import {NotFoundError} from '../http/errors';
 import type {Scope} from '../schools/scope';
@@ -7,14 +8,14 @@ import type {ResultContext} from './planResult';
 
 /** The game and the games that lead from it to the final. */
 function selectPathToFinal(gameId: string) {
-  return sql<string>`any(array(
+  return sql`
     with recursive path (id) as (
       select ${gameId}::uuid
       union all
       select (select next_game_id from games where games.id = path.id) from path where id is not null
     )
     select id from path
-  ))`;
+  `;
 }
 
 async function listWithdrawnTeamIds(db: Database, leagueId: string): Promise<string[]> {
@@ -35,7 +36,7 @@ export async function loadResultContext(
 ): Promise<ResultContext> {
   const isTournament = league.type === 'tournament';
   const games = await selectGames(db, scope)
-    .where('games.id', '=', isTournament ? selectPathToFinal(gameId) : gameId)
+    .where('games.id', '=', isTournament ? matchAnyRow(selectPathToFinal(gameId)) : gameId)
     .execute();
   const gamesById = new Map(games.map(game => [game.id, game]));
   const game = gamesById.get(gameId);

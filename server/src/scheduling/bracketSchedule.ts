@@ -8,7 +8,7 @@ import {RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {lockLeague, requireLeague, runWithSchoolLock, type Scope} from '../schools/scope';
 import {assignBracketSlots} from './assignBracketSlots';
-import {assertLeagueUnfinished} from './leagueRules';
+import {assertScheduleEditable} from './leagueRules';
 import {previewPlan} from './previewPlan';
 import {selectGamesWithDuration} from './queries';
 import {saveGameUpdates} from './saveGameUpdates';
@@ -31,7 +31,7 @@ async function planBracketSchedule(
   tournament: Row<'leagues'>,
   request: SlotPlan,
 ) {
-  assertLeagueUnfinished(tournament);
+  assertScheduleEditable(tournament);
   const games = await selectGamesWithDuration(db, scope)
     .where('leagueId', '=', tournament.id)
     .where('bracketSlot', 'is not', null)

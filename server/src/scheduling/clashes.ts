@@ -2,15 +2,16 @@ import {describeMatchup, getTeamName, listTeamIds} from '@pinnie/contract/outcom
 import {formatCount} from '@pinnie/contract/wording';
 import moment from 'moment-timezone';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {presentGame} from '../games/presentGame';
 import {getGame} from '../games/queries';
+import {isSameVenue} from '../games/venueNames';
 import {RuleError} from '../http/errors';
 import type {Scope} from '../schools/scope';
 import {getSchoolTimeZone} from '../schools/timeZone';
 import {listBookings, type Booking} from './bookings';
 import {createInterval, isOverlapping, type Interval} from './intervals';
 import {selectGamesWithDuration, type GameWithDuration} from './queries';
-import {getVenueKey} from './venues';
 
 type TimedGame = GameWithDuration & Interval;
 
@@ -26,12 +27,6 @@ function findSharedTeamId(game: TimedGame, booking: Booking): string | undefined
   return listTeamIds(game).find(teamId => booking.teamIds.includes(teamId));
 }
 
-function isSameVenue({venue}: TimedGame, booking: Booking): boolean {
-  return (
-    venue !== null && booking.venue !== null && getVenueKey(venue) === getVenueKey(booking.venue)
-  );
-}
-
 /** Describes the first double booking of a venue or a team, and counts the others. */
 async function describeOverlap(db: Database, scope: Scope, games: TimedGame[]) {
   const gameIds = new Set(games.map(game => game.id));
@@ -42,7 +37,7 @@ async function describeOverlap(db: Database, scope: Scope, games: TimedGame[]) {
   const [firstClash, ...otherClashes] = games.flatMap(game =>
     bookings
       .filter(booking => isOverlapping(game, booking) && !gameIds.has(booking.gameId))
-      .filter(booking => findSharedTeamId(game, booking) || isSameVenue(game, booking))
+      .filter(booking => findSharedTeamId(game, booking) || isSameVenue(game.venue, booking.venue))
       .map(booking => ({booking, teamId: findSharedTeamId(game, booking)})),
   );
   if (!firstClash) {
@@ -68,7 +63,7 @@ async function describeRoundOrderClash(db: Database, scope: Scope, games: TimedG
   }
   const changedIds = new Set(bracketGames.map(game => game.id));
   const rows = await selectGamesWithDuration(db, scope)
-    .where('leagueId', 'in', [...new Set(bracketGames.map(game => game.leagueId))])
+    .where('leagueId', '=', matchAny(bracketGames.map(game => game.leagueId)))
     .execute();
   const gamesById = new Map(listTimedGames(rows).map(game => [game.id, game]));
   for (const game of gamesById.values()) {

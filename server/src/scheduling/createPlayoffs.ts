@@ -3,7 +3,7 @@ import type {League} from '@pinnie/contract/leagues';
 import {isEqual, pick} from 'es-toolkit';
 import {publishBracket} from '../brackets/seedBracket';
 import type {Database, DatabaseTransaction} from '../db/database';
-import {ROW_COUNT} from '../db/expressions';
+import {matchAny, ROW_COUNT} from '../db/expressions';
 import {RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {insertLeague} from '../leagues/createLeague';
@@ -12,14 +12,14 @@ import {getLeague} from '../leagues/queries';
 import {publishChange} from '../realtime/events';
 import {lockLeague, runWithSchoolLock} from '../schools/scope';
 import {getSchoolToday} from '../schools/timeZone';
-import {assertLeagueHasStandings, listPlayoffs} from './playoffField';
+import {assertLeagueHasStandings, listPlayoffSeedings} from './playoffField';
 
 function listPlayers(db: Database, teamIds: string[]) {
   return db
     .selectFrom('teamMembers')
     .innerJoin('users', 'users.id', 'teamMembers.userId')
     .select(['users.id', 'displayName', ROW_COUNT.as('teamCount')])
-    .where('teamId', 'in', teamIds)
+    .where('teamId', '=', matchAny(teamIds))
     .where('leftAt', 'is', null)
     .groupBy('users.id')
     .execute();
@@ -57,7 +57,7 @@ export function createPlayoffs(
   return runWithSchoolLock(db, viewer, async trx => {
     const league = await lockLeague(trx, viewer, leagueId);
     assertLeagueHasStandings(league);
-    const existing = (await listPlayoffs(trx, league)).find(playoffs =>
+    const existing = (await listPlayoffSeedings(trx, league)).find(playoffs =>
       playoffs.teamIds.some(teamId => teamIds.includes(teamId)),
     );
     if (existing && isEqual(existing.teamIds, teamIds)) {

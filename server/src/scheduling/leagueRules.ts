@@ -1,12 +1,12 @@
 import {LIMITS} from '@pinnie/contract/limits';
 import {listTeamIds, type Matchup} from '@pinnie/contract/outcomes';
-import {SCHEDULE_LIMITS} from '@pinnie/contract/scheduling';
 import {formatCount} from '@pinnie/contract/wording';
 import {countBy, sumBy} from 'es-toolkit';
 import type {Database, Row} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {RuleError} from '../http/errors';
 
-export function assertLeagueUnfinished(league: Row<'leagues'>): void {
+export function assertScheduleEditable(league: Row<'leagues'>): void {
   if (league.status === 'completed') {
     throw new RuleError(`${league.name} is finished, so its schedule can't be changed.`);
   }
@@ -16,7 +16,7 @@ export function assertLeagueAcceptsGames(league: Row<'leagues'>): void {
   if (league.type === 'tournament') {
     throw new RuleError("A tournament's games come from seeding its bracket.");
   }
-  assertLeagueUnfinished(league);
+  assertScheduleEditable(league);
 }
 
 /** `gameCount` includes the games that are being added. */
@@ -36,13 +36,13 @@ export async function assertNotificationCountAllowed(
   const members = await db
     .selectFrom('teamMembers')
     .select('teamId')
-    .where('teamId', '=', eb => eb.fn.any(eb.val(Object.keys(gameCountsByTeam))))
+    .where('teamId', '=', matchAny(Object.keys(gameCountsByTeam)))
     .where('leftAt', 'is', null)
     .execute();
   const notificationCount = sumBy(members, member => gameCountsByTeam[member.teamId] ?? 0);
-  if (notificationCount > SCHEDULE_LIMITS.notificationsPerPublish) {
+  if (notificationCount > LIMITS.notificationsPerPublish) {
     throw new RuleError(
-      `This schedule would send more than ${formatCount(SCHEDULE_LIMITS.notificationsPerPublish, 'notification')} at once. Publish fewer rounds first, then add the rest.`,
+      `This schedule would send more than ${formatCount(LIMITS.notificationsPerPublish, 'notification')} at once. Publish fewer rounds first, then add the rest.`,
     );
   }
 }

@@ -1,4 +1,5 @@
-import {SCHEDULE_LIMITS, type SlotPlan} from '@pinnie/contract/scheduling';
+import {LIMITS} from '@pinnie/contract/limits';
+import type {SlotPlan} from '@pinnie/contract/scheduling';
 import {range, uniq} from 'es-toolkit';
 import moment from 'moment-timezone';
 import type {Interval} from './intervals';
@@ -15,7 +16,7 @@ function getLastDay({firstDay, lastDay}: SlotPlan): string {
     lastDay ??
     moment
       .utc(firstDay)
-      .add(SCHEDULE_LIMITS.days - 1, 'days')
+      .add(LIMITS.daysPerPlan - 1, 'days')
       .format(DAY_FORMAT)
   );
 }

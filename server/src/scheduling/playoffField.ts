@@ -18,7 +18,7 @@ export function assertLeagueHasStandings(league: Row<'leagues'>): void {
 }
 
 /** Lists the tournaments that were created from `league`, each with its teams, best seed first. */
-export function listPlayoffs(db: Database, league: Row<'leagues'>) {
+export function listPlayoffSeedings(db: Database, league: Row<'leagues'>) {
   return db
     .selectFrom('leagues')
     .select([
@@ -60,7 +60,7 @@ export async function getPlayoffField(
   const [standings, eligibleTeams, playoffs, {unscoredGameCount}] = await Promise.all([
     getStandings(db, scope, leagueId),
     listEligibleTeams(db, leagueId),
-    listPlayoffs(db, league),
+    listPlayoffSeedings(db, league),
     db
       .selectFrom('games')
       .select(ROW_COUNT.as('unscoredGameCount'))

@@ -2,6 +2,7 @@ import {getTeamName, listTeamIds} from '@pinnie/contract/outcomes';
 import type {PlayerConflict, SchedulePreview} from '@pinnie/contract/scheduling';
 import {groupBy, sortBy} from 'es-toolkit';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {createInterval, isOverlapping} from './intervals';
 import type {SchedulePlan} from './schedulePlan';
 
@@ -14,7 +15,7 @@ function listOtherMemberships(db: Database, teamIds: string[]) {
     .innerJoin('teamMembers as other', 'other.userId', 'own.userId')
     .innerJoin('users', 'users.id', 'own.userId')
     .select(['displayName', 'own.teamId', 'other.teamId as otherTeamId'])
-    .where('own.teamId', '=', eb => eb.fn.any(eb.val(teamIds)))
+    .where('own.teamId', '=', matchAny(teamIds))
     .whereRef('other.teamId', '<>', 'own.teamId')
     .where('own.leftAt', 'is', null)
     .where('other.leftAt', 'is', null)

@@ -1,5 +1,6 @@
 import type {Game} from '@pinnie/contract/games';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {presentGame, type GameRow} from '../games/presentGame';
 import {selectGames} from '../games/queries';
 import {NotFoundError} from '../http/errors';
@@ -30,7 +31,7 @@ export async function listGamesById(
   gameIds: string[],
 ): Promise<Game[]> {
   const rows = await selectGames(db, scope)
-    .where('games.id', '=', eb => eb.fn.any(eb.val(gameIds)))
+    .where('games.id', '=', matchAny(gameIds))
     .orderBy('startsAt')
     .orderBy('venue')
     .execute();

@@ -3,12 +3,12 @@ import type {GameDayFilter, RainDayRequest, UpdateGameRequest} from '@pinnie/con
 import moment from 'moment-timezone';
 import type {Database, DatabaseTransaction} from '../db/database';
 import {presentGame} from '../games/presentGame';
+import {isSameVenue} from '../games/venueNames';
 import type {Viewer} from '../http/viewer';
 import {isLeagueVisible, runWithSchoolLock, type Scope} from '../schools/scope';
 import {getSchoolTimeZone} from '../schools/timeZone';
 import {selectGamesWithDuration} from './queries';
 import {saveGameUpdates} from './saveGameUpdates';
-import {getVenueKey} from './venues';
 
 async function loadGameDay(db: Database, scope: Scope, {day, venue}: GameDayFilter) {
   const timeZone = await getSchoolTimeZone(db, scope.schoolId);
@@ -21,9 +21,7 @@ async function loadGameDay(db: Database, scope: Scope, {day, venue}: GameDayFilt
     .orderBy('venue')
     .$narrowType<{startsAt: string}>()
     .execute();
-  const games = venue
-    ? rows.filter(game => getVenueKey(game.venue ?? '') === getVenueKey(venue))
-    : rows;
+  const games = venue ? rows.filter(game => isSameVenue(game.venue, venue)) : rows;
   return {timeZone, games};
 }
 

@@ -3,6 +3,7 @@ import {getTeamName, listTeamIds} from '@pinnie/contract/outcomes';
 import type {UpdateGameRequest} from '@pinnie/contract/scheduling';
 import {sql} from 'kysely';
 import type {DatabaseTransaction} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {publishGameChanges, publishScheduleChange} from '../games/gameEvents';
 import {draftMovedNotification} from '../games/gameNotifications';
 import {presentGame, type GameRow} from '../games/presentGame';
@@ -47,7 +48,7 @@ async function forfeitIfTeamWithdrew(trx: DatabaseTransaction, viewer: Viewer, g
     .selectFrom('registrations')
     .select('teamId')
     .where('leagueId', '=', game.leagueId)
-    .where('teamId', 'in', teamIds)
+    .where('teamId', '=', matchAny(teamIds))
     .where('status', '=', 'withdrawn')
     .executeTakeFirst();
   if (!withdrawal) {

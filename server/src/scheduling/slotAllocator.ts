@@ -1,8 +1,8 @@
 import type {Slot, SlotPlan} from '@pinnie/contract/scheduling';
 import {uniqBy} from 'es-toolkit';
+import {getVenueKey} from '../games/venueNames';
 import {createInterval, isOverlapping, type Interval} from './intervals';
 import {listPlayingDays} from './playingDays';
-import {getVenueKey} from './venues';
 
 export interface Reservation extends Interval {
   venue: string | null;

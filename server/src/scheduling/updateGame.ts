@@ -4,7 +4,7 @@ import type {Database} from '../db/database';
 import {getGame} from '../games/queries';
 import type {Viewer} from '../http/viewer';
 import {lockLeagueOfGame, runWithSchoolLock} from '../schools/scope';
-import {assertLeagueUnfinished} from './leagueRules';
+import {assertScheduleEditable} from './leagueRules';
 import {getGameWithDuration} from './queries';
 import {saveGameUpdates} from './saveGameUpdates';
 import {loadVenueResolver} from './venues';
@@ -20,7 +20,7 @@ export function updateGame(
     const league = await lockLeagueOfGame(trx, viewer, gameId);
     // A game that a completed league never played can still be cancelled.
     if (fields.status !== 'cancelled') {
-      assertLeagueUnfinished(league);
+      assertScheduleEditable(league);
     }
     const game = await getGameWithDuration(trx, viewer, gameId);
     const resolveVenue = await loadVenueResolver(trx, viewer);

@@ -1,14 +1,9 @@
-import {normalizeName} from '@pinnie/contract/names';
 import type {Database} from '../db/database';
 import {addSecondsToNow, ROW_COUNT} from '../db/expressions';
+import {getVenueKey} from '../games/venueNames';
 import {isLeagueVisible, type Scope} from '../schools/scope';
 
 const VENUE_RETENTION_SECONDS = 366 * 24 * 60 * 60;
-
-/** Names that differ only in letter case, accents or spacing have the same key. */
-export function getVenueKey(venue: string): string {
-  return normalizeName(venue).replaceAll(' ', '');
-}
 
 /** Lists the venues of unfinished leagues and of those completed within a year, most used first. */
 export async function listVenues(db: Database, scope: Scope): Promise<string[]> {

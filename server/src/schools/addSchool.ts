@@ -2,6 +2,7 @@ import type {Database} from '../db/database';
 import {RuleError} from '../http/errors';
 import {appointAdminByEmail} from './adminRole';
 import {DEFAULT_SPORTS} from './defaultSports';
+import {findSchoolByName} from './listSchools';
 
 interface NewSchool {
   name: string;
@@ -13,12 +14,14 @@ interface NewSchool {
 /** Creates a school with the default sports and its first admin. */
 export function addSchool(db: Database, {name, domains, timeZone, adminEmail}: NewSchool) {
   return db.transaction().execute(async trx => {
+    if (await findSchoolByName(trx, name)) {
+      throw new RuleError(`A school named ${name} already exists.`);
+    }
     const {id: schoolId} = await trx
       .insertInto('schools')
       .values({name, timeZone})
-      .onConflict(conflict => conflict.doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(() => new RuleError(`A school named ${name} already exists.`));
+      .executeTakeFirstOrThrow();
     await trx
       .insertInto('schoolDomains')
       .values(domains.map(domain => ({domain, schoolId})))

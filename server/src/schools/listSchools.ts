@@ -1,3 +1,4 @@
+import {isSameName} from '@pinnie/contract/names';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../db/database';
 import {RuleError} from '../http/errors';
@@ -32,10 +33,9 @@ export function listSchools(db: Database) {
     .execute();
 }
 
-/** Ignores case. The comparison is not in SQL, where it would depend on the database's locale. */
 export async function findSchoolByName(db: Database, name: string) {
   const schools = await db.selectFrom('schools').select(['id', 'name']).execute();
-  return schools.find(school => school.name.toLowerCase() === name.toLowerCase());
+  return schools.find(school => isSameName(school.name, name));
 }
 
 export async function requireSchoolByName(db: Database, name: string) {

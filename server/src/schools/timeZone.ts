@@ -10,7 +10,11 @@ export async function getSchoolTimeZone(db: Database, schoolId: string): Promise
   return school.timeZone;
 }
 
-/** Returns the current date, as YYYY-MM-DD, in the school's time zone. */
+/** Returns the current date in `timeZone`, as YYYY-MM-DD. */
+export function getToday(timeZone: string): string {
+  return moment.tz(timeZone).format('YYYY-MM-DD');
+}
+
 export async function getSchoolToday(db: Database, schoolId: string): Promise<string> {
-  return moment.tz(await getSchoolTimeZone(db, schoolId)).format('YYYY-MM-DD');
+  return getToday(await getSchoolTimeZone(db, schoolId));
 }

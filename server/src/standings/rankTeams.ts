@@ -1,6 +1,7 @@
 import {LIMITS} from '@pinnie/contract/limits';
 import type {GameResult, Standing, Tiebreak} from '@pinnie/contract/standings';
 import {groupBy, sumBy} from 'es-toolkit';
+import {compareNames} from '../utils/compareNames';
 
 export interface PointValues {
   pointsWin: number;
@@ -35,7 +36,6 @@ type TableRow = Omit<Standing, 'movement'>;
 type TeamRecord = Omit<TableRow, 'rank' | 'aheadBy' | 'aheadOf'>;
 
 const FORM_LENGTH = 5;
-const nameCollator = new Intl.Collator('en', {sensitivity: 'base'});
 
 /** In order of precedence. Each comparator is negative when `first` ranks higher. */
 const TIEBREAKS: {rule: Tiebreak; compare: (first: TeamRecord, second: TeamRecord) => number}[] = [
@@ -46,8 +46,7 @@ const TIEBREAKS: {rule: Tiebreak; compare: (first: TeamRecord, second: TeamRecor
     rule: 'name',
     // Names that differ only by accents compare equal; the id keeps their order deterministic.
     compare: (first, second) =>
-      nameCollator.compare(first.teamName, second.teamName) ||
-      first.teamId.localeCompare(second.teamId),
+      compareNames(first.teamName, second.teamName) || first.teamId.localeCompare(second.teamId),
   },
 ];
 
@@ -151,6 +150,6 @@ export function rankTeams(
   points: PointValues,
 ): TableRow[] {
   return Object.entries(groupBy(teams, team => `${team.divisionName ?? ''} ${team.divisionId}`))
-    .sort(([first], [second]) => nameCollator.compare(first, second))
+    .sort(([first], [second]) => compareNames(first, second))
     .flatMap(([, divisionTeams]) => rankDivision(divisionTeams, games, points));
 }

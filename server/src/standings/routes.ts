@@ -1,7 +1,7 @@
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
 import {idParams} from '../http/validation';
-import {createCoalescer} from './coalescer';
+import {createCoalescer} from '../utils/coalescer';
 import {getStandings} from './getStandings';
 
 export function registerStandingsRoutes(api: Api, {db}: RouteContext): void {

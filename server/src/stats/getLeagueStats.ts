@@ -6,6 +6,7 @@ import type {Database} from '../db/database';
 import {NotFoundError} from '../http/errors';
 import {isLeagueVisible, type Scope} from '../schools/scope';
 import {getTeamGame} from '../standings/rankTeams';
+import {compareNames} from '../utils/compareNames';
 import {GAMES_PLAYED, selectCountedStatLines, selectFinalGames, STAT_TOTAL} from './queries';
 import {rankLeaders} from './rankLeaders';
 import {computeFigure, computeFiguresByKey, summarizeScoring, sumTotals} from './statFigures';
@@ -34,8 +35,7 @@ function loadLeagueTotals(db: Database, scope: Scope, leagueId: string) {
     .selectFrom('registrations')
     .innerJoin('teams', 'teams.id', 'teamId')
     .select(['teamId', 'name as teamName'])
-    .where('leagueId', '=', leagueId)
-    .orderBy('name');
+    .where('leagueId', '=', leagueId);
 
   return db
     .selectFrom('leagues')
@@ -77,7 +77,8 @@ function computeTeamStats({statKeys, totals, teams, games}: LeagueTotals): TeamS
         stats: computeFiguresByKey(statKeys, totalsByTeam[teamId] ?? [], teamGames.length),
       };
     })
-    .filter(team => team.gamesPlayed > 0);
+    .filter(team => team.gamesPlayed > 0)
+    .sort((first, second) => compareNames(first.teamName, second.teamName));
 }
 
 export async function getLeagueStats(

@@ -1,7 +1,6 @@
+import {LIMITS} from '@pinnie/contract/limits';
 import type {StatFigure, StatLeader} from '@pinnie/contract/stats';
-
-const LEADERBOARD_SIZE = 10;
-const nameCollator = new Intl.Collator('en', {sensitivity: 'base'});
+import {compareNames} from '../utils/compareNames';
 
 /** Returns the top players by `measure`. A player whose total is 0 is not ranked. */
 export function rankLeaders(
@@ -13,10 +12,10 @@ export function rankLeaders(
     .toSorted(
       (first, second) =>
         second[measure] - first[measure] ||
-        nameCollator.compare(first.displayName, second.displayName) ||
+        compareNames(first.displayName, second.displayName) ||
         first.userId.localeCompare(second.userId),
     )
-    .slice(0, LEADERBOARD_SIZE);
+    .slice(0, LIMITS.playersPerLeaderboard);
   return leaders.map(leader => ({
     ...leader,
     rank: leaders.findIndex(other => other[measure] === leader[measure]) + 1,

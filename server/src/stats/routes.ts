@@ -1,14 +1,11 @@
-import {defineId} from '@pinnie/contract/fields';
 import type {LeagueStats} from '@pinnie/contract/stats';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
-import {idParams} from '../http/validation';
-import {createCoalescer} from '../standings/coalescer';
+import {idParams, leagueTeamParams} from '../http/validation';
+import {createCoalescer} from '../utils/coalescer';
 import {getLeagueStats} from './getLeagueStats';
 import {getPlayer} from './getPlayer';
 import {getTeamScoring} from './getTeamScoring';
-
-const leagueTeamParams = idParams.shape({teamId: defineId('Team').required()});
 
 export function registerStatsRoutes(api: Api, {db}: RouteContext): void {
   const coalesce = createCoalescer<LeagueStats>();

@@ -1,6 +1,7 @@
 import type {LeagueEntry, LeagueEntryDetails} from '@pinnie/contract/teams';
 import {groupBy, keyBy} from 'es-toolkit';
 import type {Database} from '../db/database';
+import {matchAny} from '../db/expressions';
 import {selectApprovedMemberships} from '../leagues/approvedMemberships';
 import {IS_ON_LEAGUE_ROSTER} from '../leagues/leagueRoster';
 import {MEMBER_COLUMNS} from './members';
@@ -9,7 +10,7 @@ function selectRegistrations(db: Database, registrationIds: string[]) {
   return db
     .selectFrom('registrations')
     .select('registrations.id as registrationId')
-    .where('registrations.id', '=', eb => eb.fn.any(eb.val(registrationIds)));
+    .where('registrations.id', '=', matchAny(registrationIds));
 }
 
 function selectRosters(db: Database, registrationIds: string[]) {

@@ -3,6 +3,7 @@ import type {PendingJoinRequest} from '@pinnie/contract/teams';
 import {uniq} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {matchAnyRow} from '../db/expressions';
 import type {Viewer} from '../http/viewer';
 import {filterVisibleEntries, listEntries} from './leagueEntries';
 
@@ -28,10 +29,10 @@ export async function listPendingJoinRequests(
   db: Database,
   viewer: Viewer,
 ): Promise<PendingJoinRequest[]> {
-  const anyCaptainedTeam = sql<string>`any(array(
+  const anyCaptainedTeam = matchAnyRow(sql`
     select team_id from team_members
     where user_id = ${viewer.userId} and role = 'captain' and left_at is null
-  ))`;
+  `);
   const requests = await selectJoinRequests(db, viewer)
     .innerJoin('users', 'users.id', 'userId')
     .select(['teams.name as teamName', 'displayName', 'photoUrl'])

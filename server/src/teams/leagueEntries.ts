@@ -1,10 +1,10 @@
 import type {LeagueEntry} from '@pinnie/contract/teams';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
-import {ROW_COUNT} from '../db/expressions';
+import {matchAny, ROW_COUNT} from '../db/expressions';
 import type {Viewer} from '../http/viewer';
 import {IS_ON_LEAGUE_ROSTER} from '../leagues/leagueRoster';
-import {getRegistrationWindow} from '../leagues/registrationWindow';
+import {addRegistrationWindows} from '../leagues/registrationWindow';
 
 type EntryFilter = {teamIds: string[]} | {leagueIds: string[]};
 
@@ -35,7 +35,7 @@ function selectEntries(db: Database) {
       'leagues.id as leagueId',
       'leagues.name as leagueName',
       'leagues.type as leagueType',
-      'leagues.status as leagueStatus',
+      'leagues.status',
       'leagues.season',
       'leagues.regOpens',
       'leagues.regCloses',
@@ -44,7 +44,7 @@ function selectEntries(db: Database) {
       'registrations.id as registrationId',
       'registrations.status as registrationStatus',
       'divisions.name as divisionName',
-      sql<string>`(now() at time zone schools.time_zone)::date`.as('today'),
+      'schools.timeZone',
       sql<boolean>`exists (
         select from games
         where games.league_id = leagues.id and teams.id in (home_team_id, away_team_id)
@@ -65,18 +65,17 @@ export async function listEntries(db: Database, filter: EntryFilter): Promise<Le
   const rows = await selectEntries(db)
     .where(eb =>
       'teamIds' in filter
-        ? eb('entries.teamId', '=', eb.fn.any(eb.val(filter.teamIds)))
-        : eb('entries.leagueId', '=', eb.fn.any(eb.val(filter.leagueIds))),
+        ? eb('entries.teamId', '=', matchAny(filter.teamIds))
+        : eb('entries.leagueId', '=', matchAny(filter.leagueIds)),
     )
     .orderBy('leagues.createdAt', 'desc')
     .execute();
-  return rows
-    .map(({formingLeagueId, regOpens, regCloses, today, ...entry}) => {
-      const league = {status: entry.leagueStatus, regOpens, regCloses};
-      const registrationWindow = getRegistrationWindow(league, today);
-      const isForming = formingLeagueId === entry.leagueId && registrationWindow !== 'closed';
-      return {...entry, registrationWindow, isForming};
-    })
+  return addRegistrationWindows(rows)
+    .map(({formingLeagueId, status, regOpens, regCloses, ...entry}) => ({
+      ...entry,
+      leagueStatus: status,
+      isForming: formingLeagueId === entry.leagueId && entry.registrationWindow !== 'closed',
+    }))
     .filter(entry => entry.isForming || entry.registrationId !== null);
 }
 

@@ -1,7 +1,6 @@
 import {isActiveEntry} from '@pinnie/contract/leagueEntries';
-import {sql} from 'kysely';
 import type {DatabaseTransaction, Row} from '../db/database';
-import {NOW} from '../db/expressions';
+import {CLOCK_TIMESTAMP, NOW} from '../db/expressions';
 import type {Viewer} from '../http/viewer';
 import {publishChange} from '../realtime/events';
 import {listEntries} from './leagueEntries';
@@ -59,9 +58,7 @@ export async function endMembership(
   team: Row<'teams'>,
   userId: string,
 ): Promise<void> {
-  // `now()` is the start of the transaction, which precedes the wait for the school lock.
-  const leftAt = sql<string>`clock_timestamp()`;
-  await buildMembershipUpdate(trx, team.id, userId).set({leftAt}).execute();
+  await buildMembershipUpdate(trx, team.id, userId).set({leftAt: CLOCK_TIMESTAMP}).execute();
   await publishTeamChange(trx, team, [userId]);
 
   const members = await listMembers(trx, team.id);

@@ -8,11 +8,11 @@ import {selectGames} from '../games/queries';
 import {NotFoundError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {requireLeague} from '../schools/scope';
+import {compareNames} from '../utils/compareNames';
 import {loadEntryDetails} from './entryDetails';
 import {filterVisibleEntries, listEntries} from './leagueEntries';
 import {listMembers} from './members';
 import {getRosterMax} from './rosterRules';
-import {compareTeamNames} from './teamNames';
 
 function selectSchoolTeams(db: Database, {schoolId}: Viewer) {
   return db.selectFrom('teams').selectAll().where('schoolId', '=', schoolId);
@@ -110,7 +110,7 @@ export async function listLeagueTeams(
   const entries = await listEntries(db, {leagueIds: [leagueId]});
   return entries
     .filter(isListedEntry)
-    .sort((first, second) => compareTeamNames(first.teamName, second.teamName));
+    .sort((first, second) => compareNames(first.teamName, second.teamName));
 }
 
 /** Lists the team's games in one league by start time; games without one come last. */

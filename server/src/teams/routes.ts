@@ -9,7 +9,8 @@ import {
 import {object} from 'yup';
 import type {RouteContext} from '../context';
 import type {Api} from '../http/api';
-import {idParams} from '../http/validation';
+import {RATE_LIMITS} from '../http/rateLimits';
+import {idParams, leagueTeamParams} from '../http/validation';
 import {createTeam} from './createTeam';
 import {listPendingJoinRequests} from './joinRequestQueries';
 import {answerJoinRequest, createJoinRequest} from './joinRequests';
@@ -18,7 +19,6 @@ import {getTeam, getTeamByJoinCode, listLeagueTeams, listOwnTeams, listTeamGames
 import {updateTeam} from './updateTeam';
 
 const teamQuery = object({leagueId: defineId('League')});
-const leagueTeamParams = idParams.shape({teamId: defineId('Team').required()});
 const memberParams = object({
   teamId: defineId('Team').required(),
   userId: defineId('Player').required(),
@@ -37,8 +37,10 @@ export function registerTeamRoutes(api: Api, {db}: RouteContext): void {
     ({viewer, params}) => listTeamGames(db, viewer, params.id, params.teamId),
   );
 
-  api.post('/teams', {schema: {body: createTeamSchema}}, ({viewer, body}) =>
-    createTeam(db, viewer, body),
+  api.post(
+    '/teams',
+    {config: {rateLimit: RATE_LIMITS.newTeam}, schema: {body: createTeamSchema}},
+    ({viewer, body}) => createTeam(db, viewer, body),
   );
 
   api.get(
@@ -49,23 +51,26 @@ export function registerTeamRoutes(api: Api, {db}: RouteContext): void {
 
   api.patch(
     '/teams/:id',
-    {schema: {params: idParams, body: updateTeamSchema}},
+    {
+      config: {rateLimit: RATE_LIMITS.teamWrite},
+      schema: {params: idParams, body: updateTeamSchema},
+    },
     ({viewer, params, body}) => updateTeam(db, viewer, params.id, body),
   );
 
   api.patch(
     '/teams/:teamId/members/:userId',
-    {schema: {params: memberParams, body: updateMemberSchema}},
+    {
+      config: {rateLimit: RATE_LIMITS.teamWrite},
+      schema: {params: memberParams, body: updateMemberSchema},
+    },
     ({viewer, params, body}) => updateMember(db, viewer, params, body),
   );
 
   api.delete(
     '/teams/:teamId/members/:userId',
     {schema: {params: memberParams}},
-    async ({viewer, params}, reply) => {
-      await removeMember(db, viewer, params);
-      return reply.status(204).send();
-    },
+    ({viewer, params}) => removeMember(db, viewer, params),
   );
 
   api.get('/team-links/:id', {schema: {params: idParams}}, ({viewer, params}) =>

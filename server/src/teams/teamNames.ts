@@ -1,10 +1,8 @@
 import {isListedEntry} from '@pinnie/contract/leagueEntries';
+import {isSameName} from '@pinnie/contract/names';
 import type {Database, Row} from '../db/database';
 import {RuleError} from '../http/errors';
 import {listEntries} from './leagueEntries';
-
-/** Ignores case. The database's `lower()` depends on its locale, so names are compared here. */
-export const compareTeamNames = new Intl.Collator('en', {sensitivity: 'accent'}).compare;
 
 /** Throws if another team that is listed in one of `leagueIds` has `name`. */
 export async function assertNameAvailable(
@@ -14,7 +12,7 @@ export async function assertNameAvailable(
 ): Promise<void> {
   const duplicate = (await listEntries(db, {leagueIds}))
     .filter(isListedEntry)
-    .find(entry => entry.teamId !== id && compareTeamNames(entry.teamName, name) === 0);
+    .find(entry => entry.teamId !== id && isSameName(entry.teamName, name));
   if (duplicate) {
     throw new RuleError(
       `${duplicate.leagueName} already has a team named ${duplicate.teamName}. Choose another name.`,

@@ -1,4 +1,4 @@
-import {CHAT_LIMITS} from '@pinnie/contract/chat';
+import {LIMITS} from '@pinnie/contract/limits';
 import {countBy, range} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
@@ -87,11 +87,11 @@ test("the rate limit spans a user's sockets and channels", async () => {
   const chats = [await joinChat(Ants.captain, Ants), await joinChat(Ants.captain, league)];
 
   const answers = await Promise.all(
-    range(CHAT_LIMITS.messagesPerMinute + 4).map(index => chats[index % 2].sendMessage('Spam')),
+    range(LIMITS.messagesPerMinute + 4).map(index => chats[index % 2].sendMessage('Spam')),
   );
 
   expect(countBy(answers, answer => answer.message ?? answer.type)).toEqual({
-    sent: CHAT_LIMITS.messagesPerMinute,
+    sent: LIMITS.messagesPerMinute,
     "You're sending messages too fast. Try again in a minute.": 4,
   });
 });

@@ -28,19 +28,19 @@ export default /* sql */ `
   );
   create index on read_markers (channel_id);
 
-  create view channel_members (channel_id, user_id) as
-    select channels.id, user_id
+  create view channel_members (channel_id, league_id, user_id, source) as
+    select channels.id, null::uuid, user_id, 'team'
     from channels
     join team_members using (team_id)
     where left_at is null
   union all
-    select channels.id, users.id
+    select channels.id, leagues.id, users.id, 'admin'
     from channels
     join leagues on leagues.id = channels.league_id
     join users using (school_id)
     where is_admin
   union all
-    select channels.id, user_id
+    select channels.id, leagues.id, user_id, 'registration'
     from channels
     join leagues on leagues.id = channels.league_id
     join registrations on registrations.league_id = leagues.id
@@ -49,7 +49,7 @@ export default /* sql */ `
       and registrations.status in ('pending', 'approved')
       and left_at is null
   union all
-    select channels.id, user_id
+    select channels.id, leagues.id, user_id, 'freeAgent'
     from channels
     join leagues on leagues.id = channels.league_id
     join free_agent_posts on free_agent_posts.league_id = leagues.id

@@ -9,7 +9,7 @@ export interface AccountTables {
     schoolId: string | null;
     email: string;
     displayName: Generated<string>;
-    /** `displayName` as `normalizeForSearch` returns it. */
+    /** `displayName` as `normalizeName` returns it. */
     searchName: Generated<string>;
     photoUrl: string | null;
     isAdmin: Generated<boolean>;

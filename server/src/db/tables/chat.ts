@@ -17,6 +17,12 @@ export interface ChatTables {
     createdAt: Generated<string>;
   };
   readMarkers: {userId: string; channelId: string; lastReadSequence: number};
-  /** The view that defines channel access. A user has one row for each source of access. */
-  channelMembers: {channelId: string; userId: string};
+  /** The view that defines who gets a channel, and with a league's channel its announcements. */
+  channelMembers: {
+    channelId: string;
+    leagueId: string | null;
+    userId: string;
+    /** A user has one row for each source of access. */
+    source: 'team' | 'admin' | 'registration' | 'freeAgent';
+  };
 }

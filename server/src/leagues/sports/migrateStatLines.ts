@@ -1,4 +1,4 @@
-import {normalizeName} from '@pinnie/contract/names';
+import {isSameName} from '@pinnie/contract/names';
 import type {Sport} from '@pinnie/contract/sports';
 import {difference} from 'es-toolkit';
 import type {DatabaseTransaction} from '../../db/database';
@@ -19,7 +19,7 @@ export async function migrateStatLines(
   await leagueIds.orderBy('id').forNoKeyUpdate().execute();
 
   for (const oldKey of difference(sport.statKeys, statKeys)) {
-    const newKey = statKeys.find(key => normalizeName(key) === normalizeName(oldKey));
+    const newKey = statKeys.find(key => isSameName(key, oldKey));
     if (newKey) {
       await trx
         .updateTable('statLines')

@@ -1,10 +1,10 @@
-import {normalizeName} from '@pinnie/contract/names';
+import {isSameName} from '@pinnie/contract/names';
 import type {Sport} from '@pinnie/contract/sports';
-import {sortBy} from 'es-toolkit';
 import type {Database} from '../../db/database';
 import {ROW_COUNT} from '../../db/expressions';
 import {RuleError} from '../../http/errors';
 import {isLeagueVisible, type Scope} from '../../schools/scope';
+import {compareNames} from '../../utils/compareNames';
 
 export async function listSports(db: Database, scope: Scope): Promise<Sport[]> {
   const sports = await db
@@ -25,11 +25,11 @@ export async function listSports(db: Database, scope: Scope): Promise<Sport[]> {
     ])
     .where('schoolId', '=', scope.schoolId)
     .execute();
-  return sortBy(sports, [sport => normalizeName(sport.name)]);
+  return sports.sort((first, second) => compareNames(first.name, second.name));
 }
 
 export function findSportByName(sports: Sport[], name: string): Sport | undefined {
-  return sports.find(sport => normalizeName(sport.name) === normalizeName(name));
+  return sports.find(sport => isSameName(sport.name, name));
 }
 
 export async function requireSportByName(db: Database, scope: Scope, name: string): Promise<Sport> {

@@ -23,9 +23,6 @@ export function registerSportRoutes(api: Api, {db}: RouteContext): void {
   api.delete(
     '/sports/:id',
     {config: {access: 'admin'}, schema: {params: idParams}},
-    async ({viewer, params}, reply) => {
-      await deleteSport(db, viewer, params.id);
-      return reply.status(204).send();
-    },
+    ({viewer, params}) => deleteSport(db, viewer, params.id),
   );
 }

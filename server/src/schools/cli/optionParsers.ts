@@ -1,7 +1,7 @@
 import {emailSchema} from '@pinnie/contract/accounts';
 import {defineText} from '@pinnie/contract/fields';
 import {InvalidArgumentError} from 'commander';
-import {uniq} from 'es-toolkit/array';
+import {uniq} from 'es-toolkit';
 import moment from 'moment-timezone';
 
 const MAX_NAME_LENGTH = 80;

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {createCoalescer} from '../../src/standings/coalescer';
+import {createCoalescer} from '../../src/utils/coalescer';
 
 function createCounter() {
   let count = 0;
