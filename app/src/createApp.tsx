@@ -5,12 +5,11 @@ import {useEffect, type ComponentType} from 'react';
 import {View} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {ConfirmProvider} from './components/overlays/ConfirmProvider';
-import {MenuProvider} from './components/overlays/MenuProvider';
-import {ToastHost} from './components/overlays/toasts';
+import {ToastProvider} from './components/overlays/ToastProvider';
 import type {DevicePushGateway} from './managers/devicePushGateway';
 import {createOfflineCache} from './managers/offlineCache';
 import {ServicesContext, type Services} from './managers/services';
+import {restoreSession} from './managers/session';
 import {SessionGate} from './navigation/SessionGate';
 import {createHttpClient} from './networking/httpClient';
 import {createSocketClient, type SocketClient} from './networking/socketClient';
@@ -41,10 +40,7 @@ function AppContent() {
   return (
     <View style={{flex: 1, backgroundColor: palette.background}}>
       <StatusBar style="auto" />
-      <ConfirmProvider>
-        <MenuProvider>{isReady && <SessionGate />}</MenuProvider>
-      </ConfirmProvider>
-      <ToastHost />
+      <ToastProvider>{isReady && <SessionGate />}</ToastProvider>
     </View>
   );
 }
@@ -62,6 +58,7 @@ export function createApp({apiUrl, webAppUrl = apiUrl, createPushGateway, ...ext
     pushGateway: createPushGateway(socket),
   };
   const store = createStore(services);
+  store.dispatch(restoreSession());
 
   return function App() {
     return (

@@ -7,7 +7,8 @@ export function createLocalPushGateway(socket: SocketClient): DevicePushGateway 
     register: async () => 'local-device',
     onReceive: handler => socket.subscribe('notification', handler),
     getPermission: async () => 'granted',
-    showAlert: async () => ({isDelivered: false}),
+    showAlert: async () => null,
+    dismissAlerts: async () => undefined,
     onOpenAlert: () => () => undefined,
   };
 }

@@ -38,10 +38,16 @@ export function Chip({label, isSelected, kind = 'toggle', onPress}: ChipProps) {
 
 const useStyles = createThemedStyles(palette => ({
   label: {flexShrink: 1},
-  target: {maxWidth: '100%', minHeight: MIN_TARGET_SIZE, justifyContent: 'center'},
+  target: {
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   chip: {
     minHeight: 34,
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     borderColor: palette.line,

@@ -1,6 +1,7 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {RADIUS} from '../styles/layout';
 import type {ColorName} from '../styles/palette';
 import {Column, Row} from './Flex';
 import {Icon, type IconSource} from './Icon';
@@ -70,6 +71,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     minHeight: 52,
-    paddingVertical: 8,
+    // The hover tint extends beyond the content on both sides.
+    marginHorizontal: -8,
+    padding: 8,
+    borderRadius: RADIUS.input,
   },
 });

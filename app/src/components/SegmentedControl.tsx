@@ -35,7 +35,14 @@ export function SegmentedControl<Value>({label, choices, value, onChange}: Choic
 
 const useStyles = createThemedStyles(palette => ({
   track: {flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: palette.track},
-  target: {flex: 1, minHeight: MIN_TARGET_SIZE, padding: 4},
+  // Each segment starts at its label's width, so that a long word is not broken.
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TARGET_SIZE,
+    padding: 4,
+    borderRadius: RADIUS.card,
+  },
   segment: {flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: 8},
   selected: {backgroundColor: palette.raised, boxShadow: `0 1px 3px ${palette.shadow}`},
 }));

@@ -1,3 +1,4 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {MIN_TARGET_SIZE, READABLE_WIDTH} from '../styles/layout';
 import {createThemedStyles} from '../styles/theme';
@@ -12,9 +13,20 @@ export function TabStrip<Value extends string>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
+  const scrollOffset = Math.max(0, (tabCenters[value] ?? 0) - viewportWidth / 2);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({x: scrollOffset, animated: false});
+  }, [scrollOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      onLayout={({nativeEvent}) => setViewportWidth(nativeEvent.layout.width)}
       showsHorizontalScrollIndicator={false}
       style={READABLE_WIDTH}
       contentContainerStyle={styles.content}>
@@ -26,6 +38,12 @@ export function TabStrip<Value extends string>({
               key={choice.value}
               role="tab"
               aria-selected={isSelected}
+              onLayout={({nativeEvent: {layout}}) =>
+                setTabCenters(centers => ({
+                  ...centers,
+                  [choice.value]: layout.x + layout.width / 2,
+                }))
+              }
               onPress={() => onChange(choice.value)}
               style={[styles.tab, isSelected && styles.selected]}>
               <Text

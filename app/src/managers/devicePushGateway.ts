@@ -15,8 +15,12 @@ export interface NotificationAlert {
 export interface SystemNotifications {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<boolean>;
-  /** `isDelivered` reports whether this kind of display may be acknowledged to the server. */
-  showAlert(alert: NotificationAlert): Promise<{isDelivered: boolean}>;
+  /**
+   * Resolves to null if nothing was displayed. `isDelivered` reports whether this kind of display
+   * may be acknowledged to the server.
+   */
+  showAlert(alert: NotificationAlert): Promise<{isDelivered: boolean} | null>;
+  dismissAlerts(): Promise<void>;
   onOpenAlert(handler: (target: NotificationTarget | null) => void): () => void;
 }
 

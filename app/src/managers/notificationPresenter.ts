@@ -12,6 +12,8 @@ const MAX_SHOWN_IDS = 200;
 interface PresenterOptions {
   userId: string;
   pushGateway: DevicePushGateway;
+  /** Aborted when the session ends, after which nothing is displayed. */
+  signal: AbortSignal;
   showBanner(alert: NotificationAlert): void;
   acknowledge(notificationId: string): void;
 }
@@ -20,6 +22,7 @@ interface PresenterOptions {
 export function createNotificationPresenter({
   userId,
   pushGateway,
+  signal,
   showBanner,
   acknowledge,
 }: PresenterOptions) {
@@ -28,6 +31,9 @@ export function createNotificationPresenter({
 
   /** Resolves to null when the alert cannot be displayed now. */
   async function displayAlert(alert: NotificationAlert) {
+    if (signal.aborted) {
+      return null;
+    }
     if (AppState.currentState === 'active') {
       showBanner(alert);
       return {isDelivered: isAppFocused()};

@@ -58,6 +58,7 @@ async function removeAllEntries(): Promise<void> {
 /** Stores one response per key, and evicts the least recently written when it is full. */
 export function createOfflineCache() {
   let lastOperation = Promise.resolve();
+  let lastClear = Promise.resolve();
 
   /** Serializes updates to the index. A failed write only causes a later miss. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
@@ -66,13 +67,17 @@ export function createOfflineCache() {
   }
 
   return {
-    read: (key: string) => readJson<CacheEntry>(VERSIONED_PREFIX + key),
+    /** Waits for a pending `clear`, so that it never returns the previous user's data. */
+    read: (key: string) => lastClear.then(() => readJson<CacheEntry>(VERSIONED_PREFIX + key)),
     write: (key: string, data: unknown) =>
       enqueueOperation(() =>
         writeEntry(VERSIONED_PREFIX + key, JSON.stringify({data, savedAt: Date.now()})),
       ),
     remove: (key: string) =>
       enqueueOperation(() => AsyncStorage.removeItem(VERSIONED_PREFIX + key)),
-    clear: () => enqueueOperation(removeAllEntries),
+    clear() {
+      lastClear = enqueueOperation(removeAllEntries);
+      return lastClear;
+    },
   };
 }

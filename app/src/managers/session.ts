@@ -1,15 +1,33 @@
 import {sessionEnded, sessionStarted} from '../redux/sessionSlice';
 import type {StoreThunk} from '../redux/store';
 import {currentUserApi} from '../repositories/currentUser';
+import {gamesApi} from '../repositories/games';
 import {signInApi} from '../repositories/signIn';
 import {clearPendingLink} from './pendingLink';
 import {tokenStore} from './tokenStore';
+
+/** Loads Home's data while the fonts load and the navigator renders. */
+function prefetchHome(): StoreThunk<Promise<void>> {
+  return async dispatch => {
+    const {data: user} = await dispatch(
+      currentUserApi.endpoints.getCurrentUser.initiate(undefined, {subscribe: false}),
+    );
+    if (user?.schoolId && user.displayName) {
+      dispatch(gamesApi.util.prefetch('listOwnGames', user.teamIds));
+    }
+  };
+}
 
 /** An unreadable token, as after restoring a backup to another phone, means signed out. */
 export function restoreSession(): StoreThunk<Promise<void>> {
   return async dispatch => {
     const token = await tokenStore.read().catch(() => null);
-    dispatch(token ? sessionStarted(token) : sessionEnded());
+    if (token) {
+      dispatch(sessionStarted(token));
+      await dispatch(prefetchHome());
+    } else {
+      dispatch(sessionEnded());
+    }
   };
 }
 

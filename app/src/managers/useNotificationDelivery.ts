@@ -4,6 +4,7 @@ import {bannerQueued} from '../redux/bannersSlice';
 import {useStoreDispatch} from '../redux/hooks';
 import {useCurrentUser} from '../repositories/currentUser';
 import {fetchUnreadNotifications} from '../repositories/notifications';
+import {combineSubscriptions} from '../utils/combineSubscriptions';
 import {createNotificationPresenter} from './notificationPresenter';
 import {useServices} from './services';
 
@@ -14,11 +15,22 @@ export function useNotificationDelivery(): void {
   const userId = useCurrentUser().id;
 
   useEffect(() => {
+    const controller = new AbortController();
+    // On return from the background, the catch-up can finish before the socket has reconnected.
+    const unacknowledgedIds: string[] = [];
+
+    function acknowledgeNotification(id: string) {
+      if (!socket.send({type: 'ack', id})) {
+        unacknowledgedIds.push(id);
+      }
+    }
+
     const presentNotifications = createNotificationPresenter({
       userId,
       pushGateway,
+      signal: controller.signal,
       showBanner: alert => dispatch(bannerQueued(alert)),
-      acknowledge: id => socket.send({type: 'ack', id}),
+      acknowledge: acknowledgeNotification,
     });
     const presentMissed = async () =>
       presentNotifications(await dispatch(fetchUnreadNotifications()));
@@ -27,11 +39,14 @@ export function useNotificationDelivery(): void {
       'change',
       state => state === 'active' && presentMissed(),
     );
-    const unsubscribers = [
+    return combineSubscriptions(
       pushGateway.onReceive(notification => presentNotifications([notification])),
       socket.subscribe('resync', presentMissed),
+      socket.subscribe('resync', () =>
+        unacknowledgedIds.splice(0).forEach(acknowledgeNotification),
+      ),
       () => appStateSubscription.remove(),
-    ];
-    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+      () => controller.abort(),
+    );
   }, [dispatch, pushGateway, socket, userId]);
 }

@@ -7,7 +7,7 @@ import {AppIcon} from '../components/Logo';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useUnreadMessageCount} from '../repositories/channels';
-import {RADIUS} from '../styles/layout';
+import {RADIUS, TAB_BAR_HEIGHT} from '../styles/layout';
 import {createThemedStyles} from '../styles/theme';
 import {TAB_NAMES, tabRoutes, type TabName} from './tabRoutes';
 
@@ -55,7 +55,13 @@ export function BottomBar(props: NavigationBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      aria-label="Main"
+      style={[
+        styles.bar,
+        {paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right},
+      ]}>
       <TabButtons isInRail={false} {...props} />
     </View>
   );
@@ -84,7 +90,7 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  barTab: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 58},
+  barTab: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: TAB_BAR_HEIGHT},
   rail: {borderRightWidth: 1, borderColor: palette.line, backgroundColor: palette.card},
   brand: {padding: 16},
   railTabs: {width: 200, gap: 4, padding: 8},

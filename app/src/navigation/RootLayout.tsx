@@ -1,14 +1,11 @@
-import {
-  getFocusedRouteNameFromRoute,
-  useNavigation,
-  type NavigationState,
-} from '@react-navigation/native';
+import {useNavigation, type NavigationState} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren} from 'react';
 import {Column, Row} from '../components/Flex';
 import {NotificationBanner} from '../components/notifications/NotificationBanner';
 import {useOpenTarget} from '../components/notifications/useOpenTarget';
 import {useServices} from '../managers/services';
 import {useIsWideWindow} from '../styles/layout';
+import {getActiveTab} from './getActiveTab';
 import {SideRail} from './NavigationBar';
 
 interface RootLayoutProps extends PropsWithChildren {
@@ -22,7 +19,6 @@ export function RootLayout({state, isReady, children}: RootLayoutProps) {
   const isWideWindow = useIsWideWindow();
   const {pushGateway} = useServices();
   const openTarget = useOpenTarget();
-  const [tabsRoute] = state.routes;
 
   useEffect(
     () => (isReady ? pushGateway.onOpenAlert(openTarget) : undefined),
@@ -31,9 +27,9 @@ export function RootLayout({state, isReady, children}: RootLayoutProps) {
 
   return (
     <Row grow align="stretch">
-      {isWideWindow && tabsRoute && (
+      {isWideWindow && (
         <SideRail
-          activeTab={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home'}
+          activeTab={getActiveTab(state)}
           onSelectTab={screen => navigation.navigate('Tabs', {screen}, {pop: true})}
         />
       )}

@@ -1,8 +1,14 @@
-import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, useState, type ComponentType} from 'react';
 import {useServices} from '../managers/services';
 import {useIsDark, usePalette} from '../styles/theme';
+import {ignoreClosedScreens} from './ignoreClosedScreens';
 import {createLinking} from './linking';
 import {RootLayout} from './RootLayout';
 import {stackRoutes} from './stackRoutes';
@@ -11,8 +17,13 @@ import {usePrefetchScenes} from './usePrefetchScenes';
 
 const Stack = createStackNavigator();
 
-// Without `flex: 1`, a card on the web grows with its content instead of scrolling.
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Without `flex: 1`, a card on the web grows with its content instead of scrolling.
+  cardStyle: {flex: 1},
+  // At the default of 50 points, iOS's back swipe captures pans on the bracket and on tables.
+  gestureResponseDistance: 24,
+};
 
 /** Identifies a screen by its id params, so that another game opens above the current one. */
 function getScreenId({params = {}}: {params?: object}): string {
@@ -33,21 +44,24 @@ function useNavigationTheme(): Theme {
 export function RootNavigator() {
   const {webAppUrl} = useServices();
   const linking = useMemo(() => createLinking(webAppUrl), [webAppUrl]);
-  const [isReady, setIsReady] = useState(false);
-  usePrefetchScenes();
+  const navigationRef = useNavigationContainerRef();
+  const [initialRouteName, setInitialRouteName] = useState<string>();
+  usePrefetchScenes(initialRouteName);
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={useNavigationTheme()}
       documentTitle={{
         formatter: options => (options?.title ? `${options.title} – Pinnie` : 'Pinnie'),
       }}
-      onReady={() => setIsReady(true)}>
+      onReady={() => setInitialRouteName(navigationRef.getCurrentRoute()?.name)}>
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
+        UNSTABLE_router={ignoreClosedScreens}
         layout={({state, children}) => (
-          <RootLayout state={state} isReady={isReady}>
+          <RootLayout state={state} isReady={initialRouteName !== undefined}>
             {children}
           </RootLayout>
         )}>

@@ -1,17 +1,18 @@
-import {lazy, useEffect} from 'react';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {ConfirmProvider} from '../components/overlays/ConfirmProvider';
+import {MenuProvider} from '../components/overlays/MenuProvider';
+import {createLazyComponent} from '../components/screen/createLazyComponent';
 import {LazyBoundary} from '../components/screen/LazyBoundary';
 import {QueryView} from '../components/screen/QueryView';
-import {restoreSession} from '../managers/session';
 import {useLiveUpdates} from '../managers/useLiveUpdates';
 import {useNotificationDelivery} from '../managers/useNotificationDelivery';
 import {usePushRegistration} from '../managers/usePushPermission';
-import {useStoreDispatch, useStoreSelector} from '../redux/hooks';
+import {useStoreSelector} from '../redux/hooks';
 import {CurrentUserContext, useGetCurrentUserQuery} from '../repositories/currentUser';
 import {RootNavigator} from './RootNavigator';
 
-const SignInScene = lazy(() => import('../scenes/sign-in/SignInScene'));
-const WelcomeScene = lazy(() => import('../scenes/welcome/WelcomeScene'));
+const SignInScene = createLazyComponent(() => import('../scenes/sign-in/SignInScene'));
+const WelcomeScene = createLazyComponent(() => import('../scenes/welcome/WelcomeScene'));
 
 function MemberApp({token}: {token: string}) {
   useLiveUpdates(token);
@@ -27,7 +28,11 @@ function SignedInApp({token}: {token: string}) {
       <QueryView query={userQuery}>
         {user => (
           <CurrentUserContext value={user}>
-            {user.schoolId && user.displayName ? <MemberApp token={token} /> : <WelcomeScene />}
+            <ConfirmProvider>
+              <MenuProvider>
+                {user.schoolId && user.displayName ? <MemberApp token={token} /> : <WelcomeScene />}
+              </MenuProvider>
+            </ConfirmProvider>
           </CurrentUserContext>
         )}
       </QueryView>
@@ -37,12 +42,7 @@ function SignedInApp({token}: {token: string}) {
 
 /** Sign-in renders outside the navigator, so a deep link is still pending when the navigator mounts. */
 export function SessionGate() {
-  const dispatch = useStoreDispatch();
   const {isRestored, token} = useStoreSelector(state => state.session);
-
-  useEffect(() => {
-    dispatch(restoreSession());
-  }, [dispatch]);
 
   return (
     isRestored && (

@@ -1,9 +1,29 @@
 import shieldLockOutline from '@iconify-icons/mdi/shield-lock-outline';
-import {lazy, type ComponentType} from 'react';
+import {Suspense, type ComponentType} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {createLazyComponent} from '../components/screen/createLazyComponent';
 import {EmptyState} from '../components/screen/EmptyState';
-import {LazyBoundary} from '../components/screen/LazyBoundary';
+import {LoadFailure} from '../components/screen/LazyBoundary';
 import {Screen} from '../components/screen/Screen';
+import {Skeleton} from '../components/screen/Skeleton';
+import {useIsInTab} from '../components/screen/useBottomInset';
 import {useCurrentUser} from '../repositories/currentUser';
+
+function LoadingScene() {
+  return (
+    <Screen title="" kind={useIsInTab() ? 'tab' : 'detail'}>
+      <Skeleton />
+    </Screen>
+  );
+}
+
+function FailedScene({error}: FallbackProps) {
+  return (
+    <Screen title="Pinnie" kind={useIsInTab() ? 'tab' : 'detail'}>
+      <LoadFailure error={error} />
+    </Screen>
+  );
+}
 
 /**
  * Declares a screen by its deep-link path. A path under `admin/` opens only for admins. On the web
@@ -13,7 +33,7 @@ export function defineRoute<Props extends object>(
   path: string,
   load: () => Promise<{default: ComponentType<Props>}>,
 ) {
-  const Scene = lazy(load);
+  const Scene = createLazyComponent(load, LoadingScene);
 
   function GuardedScene(props: Props) {
     const {isAdmin} = useCurrentUser();
@@ -23,19 +43,21 @@ export function defineRoute<Props extends object>(
           <EmptyState
             icon={shieldLockOutline}
             title="This is for league admins"
-            message="Ask your school’s organizers if you should have access."
+            message="Ask your school's organizers if you should have access."
           />
         </Screen>
       );
     }
     return (
-      <LazyBoundary>
-        <Scene {...props} />
-      </LazyBoundary>
+      <ErrorBoundary FallbackComponent={FailedScene}>
+        <Suspense fallback={<LoadingScene />}>
+          <Scene {...props} />
+        </Suspense>
+      </ErrorBoundary>
     );
   }
 
-  return {path, load, component: GuardedScene};
+  return {path, preload: Scene.preload, component: GuardedScene};
 }
 
 /** Derives each route's params from the `StaticScreenProps` of its scene. */

@@ -1,2 +1,2 @@
 /** A phone bundle already contains every scene. */
-export function usePrefetchScenes(): void {}
+export function usePrefetchScenes(_initialRouteName: string | undefined): void {}

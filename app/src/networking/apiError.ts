@@ -15,6 +15,13 @@ export function isRefusal(error: unknown): error is ApiError & {kind: 'refused'}
   return isApiError(error) && error.kind === 'refused';
 }
 
+/** RTK Query aborts the running requests when the session ends. */
+export function isAbortError(error: unknown): boolean {
+  return (
+    typeof error === 'object' && error !== null && 'name' in error && error.name === 'AbortError'
+  );
+}
+
 export function getErrorMessage(error: unknown): string {
   return isApiError(error) ? error.message : 'Something went wrong. Try again.';
 }

@@ -1,4 +1,5 @@
 import type {ChatMessage, SendMessageRequest} from '@pinnie/contract/chat';
+import {combineSubscriptions} from '../utils/combineSubscriptions';
 import type {ApiError} from './apiError';
 import type {SocketClient} from './socketClient';
 
@@ -9,10 +10,6 @@ const NOT_SENT_ERROR: ApiError = {
   status: null,
   message: "Your message wasn't sent. Check your connection.",
 };
-
-export function combineSubscriptions(...unsubscribers: (() => void)[]): () => void {
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-}
 
 /** Reports new messages of all the user's channels, joined or not. Returns the unsubscribe function. */
 export function subscribeToMessages(

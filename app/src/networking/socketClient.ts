@@ -18,6 +18,7 @@ export function createSocketClient(apiUrl: string) {
   let failureCount = 0;
   // The one pending step: reconnect, send a ping, or give up waiting for a response.
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isAwaitingResponse = false;
 
   function scheduleStep(step: () => void, delayMs: number) {
     clearTimeout(timer);
@@ -30,12 +31,14 @@ export function createSocketClient(apiUrl: string) {
 
   function receiveFrame(frame: ServerFrame) {
     failureCount = 0;
+    isAwaitingResponse = false;
     scheduleStep(checkConnection, PING_INTERVAL_MS);
     emitEvent(frame);
   }
 
   function discardSocket() {
     clearTimeout(timer);
+    isAwaitingResponse = false;
     if (socket) {
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();
@@ -64,9 +67,11 @@ export function createSocketClient(apiUrl: string) {
 
   /** Pings an open socket, or connects at once if there is none. */
   function checkConnection() {
-    if (url === null) {
+    // A repeated check must not postpone the timeout of the one in progress.
+    if (url === null || isAwaitingResponse) {
       return;
     }
+    isAwaitingResponse = true;
     scheduleStep(handleConnectionLoss, RESPONSE_TIMEOUT_MS);
     if (socket) {
       send({type: 'ping'});
@@ -85,6 +90,7 @@ export function createSocketClient(apiUrl: string) {
 
   function close() {
     url = null;
+    failureCount = 0;
     discardSocket();
   }
 

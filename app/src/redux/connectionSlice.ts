@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {sessionEnded} from './sessionSlice';
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -7,6 +8,7 @@ export const connectionSlice = createSlice({
     connectionLost: () => ({isOffline: true}),
     connectionRestored: () => ({isOffline: false}),
   },
+  extraReducers: builder => builder.addCase(sessionEnded, () => ({isOffline: false})),
 });
 
 export const {connectionLost, connectionRestored} = connectionSlice.actions;

@@ -25,7 +25,11 @@ export function createStore(services: Services) {
     actionCreator: sessionEnded,
     effect: async (_action, {dispatch}) => {
       dispatch(api.util.resetApiState());
-      await Promise.all([tokenStore.clear(), services.offlineCache.clear()]);
+      await Promise.all([
+        tokenStore.clear(),
+        services.offlineCache.clear(),
+        services.pushGateway.dismissAlerts(),
+      ]);
     },
   });
   listeners.startListening({

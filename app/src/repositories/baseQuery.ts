@@ -62,12 +62,18 @@ export const baseQuery: BaseQueryFn<
     return {data: cached.data, meta: {savedAt: cached.savedAt}};
   }
 
+  const wasOffline = getRequestState(context).connection.isOffline;
   const result = await sendRequest(http, request, session.token);
-  reportConnection(context, result.error?.kind === 'unavailable');
 
   // A response that outlives its session must not affect the next user's session or cache.
   if (session.token === null || session.token !== getRequestState(context).session.token) {
     return result;
+  }
+  // Only a request sent while offline ends that state. Otherwise one failing route among healthy
+  // ones would toggle it, and refetch everything, in a loop.
+  const isUnavailable = result.error?.kind === 'unavailable';
+  if (isUnavailable || wasOffline) {
+    reportConnection(context, isUnavailable);
   }
   if (result.error?.status === 401) {
     context.dispatch(sessionEnded());

@@ -1,6 +1,7 @@
 import type {Channel, MessageKey, ReadMarker} from '@pinnie/contract/chat';
-import {combineSubscriptions, subscribeToMessages} from '../networking/chatSocket';
+import {subscribeToMessages} from '../networking/chatSocket';
 import type {StoreDispatch, StoreThunk} from '../redux/store';
+import {combineSubscriptions} from '../utils/combineSubscriptions';
 import {api} from './api';
 import {applyMessage, applyReadMarker, applyDeletion} from './channelUpdates';
 

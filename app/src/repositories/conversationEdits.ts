@@ -1,6 +1,7 @@
 import type {ChatMessage} from '@pinnie/contract/chat';
-import {combineSubscriptions, subscribeToMessages} from '../networking/chatSocket';
+import {subscribeToMessages} from '../networking/chatSocket';
 import type {SocketClient} from '../networking/socketClient';
+import {combineSubscriptions} from '../utils/combineSubscriptions';
 
 /** An idempotent change to a list of messages that is ordered oldest first. */
 export type ConversationEdit = (messages: ChatMessage[]) => ChatMessage[];

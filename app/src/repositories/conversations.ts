@@ -2,8 +2,9 @@ import type {ChatMessage, MessageKey, SendMessageRequest} from '@pinnie/contract
 import {current} from '@reduxjs/toolkit';
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import type {Services} from '../managers/services';
-import {combineSubscriptions, sendChatMessage} from '../networking/chatSocket';
+import {sendChatMessage} from '../networking/chatSocket';
 import type {StoreState} from '../redux/store';
+import {combineSubscriptions} from '../utils/combineSubscriptions';
 import {api} from './api';
 import {baseQuery} from './baseQuery';
 import {applyEdits, subscribeToEdits, type ConversationEdit} from './conversationEdits';

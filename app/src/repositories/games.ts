@@ -31,7 +31,7 @@ export function listSavedGameResources(game: Game | undefined): Resource[] {
     : [];
 }
 
-const gamesApi = api.injectEndpoints({
+export const gamesApi = api.injectEndpoints({
   endpoints: build => ({
     getGame: build.query<Game, string>({
       query: gameId => `/games/${gameId}`,

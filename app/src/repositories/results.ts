@@ -42,7 +42,7 @@ export const {
     }),
     getBoxScore: build.query<BoxScore, string>({
       query: gameId => `/games/${gameId}/box-score`,
-      providesTags: (_boxScore, _error, id) => [{type: 'Game', id}],
+      providesTags: (_boxScore, _error, id) => [{type: 'Game', id}, 'Sports'],
       extraOptions: {persist: true},
     }),
     updateBoxScore: build.mutation<BoxScore, UpdateBoxScoreRequest & {gameId: string}>({

@@ -34,6 +34,7 @@ export const lightPalette = {
   violet: '#6741E0',
   violetTint: '#EFEBFC',
   shadow: 'rgba(19, 32, 44, 0.08)',
+  hover: 'rgba(98, 182, 242, 0.1)',
 };
 
 export type Palette = typeof lightPalette;
@@ -60,6 +61,7 @@ export const darkPalette: Palette = {
   violet: '#B7A3FF',
   violetTint: '#2B2850',
   shadow: 'rgba(0, 0, 0, 0.32)',
+  hover: 'rgba(255, 255, 255, 0.07)',
 };
 
 /** A text color and the tint behind it, for badges and notices. */

@@ -18,6 +18,8 @@ export function NumberInput({value, onChange, ...props}: NumberInputProps) {
   return (
     <Input
       inputMode="numeric"
+      // On iOS this adds a Done button to the number pad, which has no return key.
+      enterKeyHint="done"
       maxLength={3}
       selectTextOnFocus
       value={value === null ? '' : String(value)}

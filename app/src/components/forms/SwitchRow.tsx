@@ -24,7 +24,8 @@ export function SwitchRow({label, hint, icon, value, writes, onChange}: SwitchRo
       icon={icon}
       actions={
         <Switch
-          aria-label={label}
+          // The native switch does not translate `aria-label`.
+          accessibilityLabel={label}
           value={value}
           disabled={writes && isOffline}
           onValueChange={onChange}

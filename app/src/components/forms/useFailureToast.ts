@@ -1,9 +1,10 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {getErrorMessage, isApiError, isRefusal} from '../../networking/apiError';
+import {getErrorMessage, isAbortError, isApiError, isRefusal} from '../../networking/apiError';
 import {hideToast, showErrorToast} from '../overlays/toasts';
 
-/** Reports a failed save in a toast, which is hidden on unmount so that Retry cannot outlive its form. */
+/** Reports a failed save in a toast. Retry is offered only for as long as the caller is mounted. */
 export function useFailureToast() {
+  const isMounted = useRef(false);
   const isRetryOffered = useRef(false);
 
   const hideFailure = useCallback(() => {
@@ -12,14 +13,25 @@ export function useFailureToast() {
       hideToast();
     }
   }, []);
-  useEffect(() => hideFailure, [hideFailure]);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      hideFailure();
+    };
+  }, [hideFailure]);
 
   function showFailure(error: unknown, retry: () => void) {
+    if (isAbortError(error)) {
+      showErrorToast('You were signed out. Sign in and try again.');
+      return;
+    }
     if (!isApiError(error)) {
       console.error(error);
     }
-    isRetryOffered.current = !isRefusal(error);
-    showErrorToast(getErrorMessage(error), isRefusal(error) ? undefined : retry);
+    isRetryOffered.current = isMounted.current && !isRefusal(error);
+    showErrorToast(getErrorMessage(error), isRetryOffered.current ? retry : undefined);
   }
 
   return {showFailure, hideFailure};

@@ -1,4 +1,5 @@
 import {useFormik, yupToFormErrors, type FormikHelpers, type FormikValues} from 'formik';
+import {useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import type {Schema} from 'yup';
 import {isRefusal} from '../../networking/apiError';
@@ -19,24 +20,34 @@ export function useForm<Values extends FormikValues, Request>({
   onSubmit,
 }: FormOptions<Values, Request>) {
   const {showFailure, hideFailure} = useFailureToast();
+  const pendingSubmission = useRef<Promise<void>>(null);
+
+  async function submitValues(values: Values, helpers: FormikHelpers<Values>) {
+    hideFailure();
+    helpers.setStatus(undefined);
+    try {
+      await onSubmit(await schema.validate(values, {stripUnknown: true}), helpers);
+    } catch (error) {
+      if (isRefusal(error)) {
+        AccessibilityInfo.announceForAccessibility(error.message);
+        helpers.setStatus(error.message);
+      } else {
+        showFailure(error, helpers.submitForm);
+      }
+    }
+  }
+
   return useFormik<Values>({
     initialValues,
     // `validationSchema` would replace '' with undefined, and so disagree with the server.
     validate: values =>
       schema.validate(values, {abortEarly: false}).then(() => ({}), yupToFormErrors),
-    async onSubmit(values, helpers) {
-      hideFailure();
-      helpers.setStatus(undefined);
-      try {
-        await onSubmit(await schema.validate(values, {stripUnknown: true}), helpers);
-      } catch (error) {
-        if (isRefusal(error)) {
-          AccessibilityInfo.announceForAccessibility(error.message);
-          helpers.setStatus(error.message);
-        } else {
-          showFailure(error, helpers.submitForm);
-        }
-      }
+    // A double tap joins the submission that is in progress.
+    onSubmit(values, helpers) {
+      pendingSubmission.current ??= submitValues(values, helpers).finally(() => {
+        pendingSubmission.current = null;
+      });
+      return pendingSubmission.current;
     },
   });
 }

@@ -1,7 +1,7 @@
 import radioboxBlank from '@iconify-icons/mdi/radiobox-blank';
 import radioboxMarked from '@iconify-icons/mdi/radiobox-marked';
 import {useState, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import type {ChoiceProps} from '../choices';
 import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
@@ -21,9 +21,15 @@ export function ChoiceSheet<Value>({
 }: ChoiceSheetProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selected = choices.find(choice => choice.value === value);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      {renderTrigger(() => setIsOpen(true), selected?.label)}
+      {renderTrigger(openSheet, selected?.label)}
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label={label}>

@@ -1,5 +1,6 @@
 import {ActionSheetProvider, useActionSheet} from '@expo/react-native-action-sheet';
 import type {PropsWithChildren} from 'react';
+import {findNodeHandle, Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsOffline} from '../../redux/hooks';
 import {usePalette} from '../../styles/theme';
@@ -13,12 +14,15 @@ function ActionSheetMenuProvider({children}: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
 
-  function showMenu({title, actions}: Menu) {
+  function showMenu({title, actions, anchor}: Menu) {
+    // Android's sheet would open behind the keyboard.
+    Keyboard.dismiss();
     const findIndices = (predicate: (action: MenuAction) => boolean | undefined) =>
       actions.flatMap((action, index) => (predicate(action) ? [index] : []));
     showActionSheetWithOptions(
       {
         title,
+        anchor: findNodeHandle(anchor ?? null) ?? undefined,
         options: [...actions.map(action => action.label), 'Close'],
         cancelButtonIndex: actions.length,
         destructiveButtonIndex: findIndices(action => action.isDestructive),
@@ -28,7 +32,12 @@ function ActionSheetMenuProvider({children}: PropsWithChildren) {
           <Icon key={label} source={icon} color={isDestructive ? 'danger' : 'primary'} />
         )),
         destructiveColor: palette.danger,
-        containerStyle: {backgroundColor: palette.card, paddingBottom: insets.bottom},
+        containerStyle: {
+          backgroundColor: palette.card,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
         textStyle: {...TYPE_SCALE.bodyStrong, color: palette.text},
         titleTextStyle: {...TYPE_SCALE.caption, color: palette.muted},
       },

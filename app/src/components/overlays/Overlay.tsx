@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideWindow} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
@@ -22,7 +22,8 @@ export function Overlay({label, placement, onClose, children}: OverlayProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS cannot present a modal while another is fading out, as when one question follows another.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}>

@@ -1,3 +1,4 @@
+import type {View} from 'react-native';
 import {createRequiredContext} from '../../utils/createRequiredContext';
 import type {IconSource} from '../Icon';
 
@@ -13,6 +14,8 @@ export interface MenuAction {
 export interface Menu {
   title: string;
   actions: MenuAction[];
+  /** The view that an iPad's popover points at. Without it, the popover is centered. */
+  anchor?: View | null;
 }
 
 /** `useShowMenu` returns a function that opens a menu as an action sheet. */

@@ -1,7 +1,6 @@
 import alertCircleOutline from '@iconify-icons/mdi/alert-circle-outline';
 import checkCircleOutline from '@iconify-icons/mdi/check-circle-outline';
 import {AccessibilityInfo} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 import {MIN_TARGET_SIZE, RADIUS} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
@@ -10,8 +9,6 @@ import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 88;
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 8000;
 
@@ -67,19 +64,7 @@ function ToastContent({
 }
 
 const renderToast: ToastConfig[string] = params => <ToastContent {...params} />;
-const TOAST_CONFIG = {success: renderToast, error: renderToast};
-
-export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
-    />
-  );
-}
+export const TOAST_CONFIG = {success: renderToast, error: renderToast};
 
 const useStyles = createThemedStyles(palette => ({
   toast: {

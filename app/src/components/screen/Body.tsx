@@ -1,6 +1,7 @@
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {
   FlatList,
+  Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -12,6 +13,13 @@ import {api, invalidateAllResources} from '../../repositories/api';
 import {READABLE_WIDTH, SCREEN_PADDING} from '../../styles/layout';
 import {usePalette} from '../../styles/theme';
 import {useBottomInset} from './useBottomInset';
+import {useRevealFocusedInput} from './useRevealFocusedInput';
+
+const KEYBOARD_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // iOS has no system button that closes the keyboard.
+  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
+} as const;
 
 function useRefreshControl() {
   const palette = usePalette();
@@ -48,10 +56,12 @@ interface ScrollBodyProps extends PropsWithChildren {
 /** A screen's scrolling content: padded, at a readable width, with pull to refresh. */
 export function ScrollBody({hero, isRefreshable = true, children}: ScrollBodyProps) {
   const refreshControl = useRefreshControl();
+  const scrollProps = useRevealFocusedInput();
   return (
     <ScrollView
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
+      {...scrollProps}
       contentContainerStyle={styles.fill}
       refreshControl={isRefreshable ? refreshControl : undefined}>
       {hero}
@@ -65,7 +75,7 @@ export function ListBody<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       contentContainerStyle={useContentStyle()}
       refreshControl={useRefreshControl()}
       windowSize={7}

@@ -7,6 +7,7 @@ import {useIsWideWindow} from '../../styles/layout';
 import {createThemedStyles, usePalette} from '../../styles/theme';
 import {Row} from '../Flex';
 import {Logo} from '../Logo';
+import {useToastClearance} from '../overlays/ToastProvider';
 import {Text} from '../Text';
 
 const FULL_BRAND_HEIGHT = 230;
@@ -61,6 +62,7 @@ export function EntryScreen({title, children}: PropsWithChildren<{title: string}
   const insets = useSafeAreaInsets();
   const isWideWindow = useIsWideWindow();
   const [heroHeight, setHeroHeight] = useState(Infinity);
+  const reportLayout = useToastClearance({isEnabled: !isWideWindow});
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -73,6 +75,7 @@ export function EntryScreen({title, children}: PropsWithChildren<{title: string}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        onLayout={reportLayout}
         style={isWideWindow ? styles.widePanel : styles.panel}
         contentContainerStyle={[
           styles.form,

@@ -4,7 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {READABLE_WIDTH, SCREEN_PADDING} from '../../styles/layout';
+import {READABLE_WIDTH, SCREEN_PADDING, useIsWideWindow} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import {Column, Row} from '../Flex';
 import {IconButton} from '../IconButton';
@@ -36,6 +36,8 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // In a wide window, the side rail covers the left inset.
+  const leftInset = useIsWideWindow() ? 0 : insets.left;
 
   useEffect(() => navigation.setOptions({title}), [navigation, title]);
 
@@ -43,14 +45,14 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, {paddingLeft: insets.left, paddingRight: insets.right}]}>
+      style={[styles.screen, {paddingLeft: leftInset, paddingRight: insets.right}]}>
       <View style={[styles.header, {paddingTop: insets.top}]}>
         <Row gap={4} style={[styles.titleRow, kind === 'tab' && styles.tabTitleRow]}>
           {kind === 'detail' && (
             <IconButton icon={arrowLeft} label="Back" onPress={navigation.goBack} />
           )}
           {kind === 'form' && <IconButton icon={close} label="Close" onPress={navigation.goBack} />}
-          <Column grow>
+          <Column grow style={styles.titles}>
             <Text
               role="heading"
               aria-level={1}
@@ -77,5 +79,6 @@ const useStyles = createThemedStyles(palette => ({
   screen: {flex: 1, backgroundColor: palette.background},
   header: {borderBottomWidth: 1, borderColor: palette.line, backgroundColor: palette.card},
   titleRow: {...READABLE_WIDTH, minHeight: 64, paddingHorizontal: 4, paddingVertical: 8},
+  titles: {paddingRight: 8},
   tabTitleRow: {minHeight: 72, paddingLeft: SCREEN_PADDING, paddingRight: 8},
 }));
