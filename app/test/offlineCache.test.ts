@@ -33,3 +33,10 @@ test('clear also removes a write that was still pending', async () => {
   await cache.clear();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('a read that follows a pending clear is a miss', async () => {
+  const cache = createOfflineCache();
+  await cache.write('me', {displayName: 'Maya'});
+  cache.clear();
+  expect(await cache.read('me')).toBeNull();
+});

@@ -4,7 +4,8 @@ import {AppState, Platform} from 'react-native';
 import {createPushGateway} from '../adapters/pushGateway';
 import {createSocketClient} from '../src/networking/socketClient';
 import {buildNotification, IDS} from './support/fixtures';
-import {renderApp} from './support/renderApp';
+import {respondWithError} from './support/inMemoryServer';
+import {advanceTime, changeAppState, renderApp} from './support/renderApp';
 
 const TAP_RESPONSE = {notification: {request: {content: {data: {target: {gameId: IDS.game}}}}}};
 
@@ -15,6 +16,7 @@ async function openHome(routes = {}) {
   await screen.findByText('Upcoming games');
   return {
     server,
+    socket,
     receiveNotification: overrides =>
       act(async () => socket.emitFrame({type: 'notification', ...buildNotification(overrides)})),
     listAcknowledgedIds: () =>
@@ -42,12 +44,65 @@ test('register creates a notification channel on Android only', async () => {
   );
 });
 
+test("Android 13's state before the first prompt is undetermined", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({status: 'denied', canAskAgain: true});
+  expect(await createGateway().getPermission()).toBe('undetermined');
+});
+
+test("Android 13's state after one refusal is denied", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({status: 'denied', canAskAgain: true});
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({granted: false});
+  await createGateway().register();
+  expect(await createGateway().getPermission()).toBe('denied');
+});
+
+test('an alert has its channel on Android without register', async () => {
+  await createGateway().showAlert({id: '1', title: 'Title', body: 'Body', target: null});
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
+});
+
+test('the end of a session clears the notification tray', async () => {
+  await renderApp('/', {'GET /me': respondWithError(401, {message: 'Sign in again.'})});
+  await screen.findByText('School email');
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test('a notification that was not displayed in the background is a banner on return', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({status: 'denied'});
+  const {server, receiveNotification} = await openHome();
+  await changeAppState('background');
+  server.routes['GET /notifications'] = () => [buildNotification()];
+  await receiveNotification();
+
+  await changeAppState('active');
+
+  expect(await screen.findByText('Final: Ants 5–3 Bees')).toBeOnTheScreen();
+});
+
+test('a banner shown while the socket is closed is acknowledged when it reconnects', async () => {
+  const {server, socket, listAcknowledgedIds} = await openHome();
+  socket.mode = 'refusing';
+  await act(async () => socket.dropConnection());
+  server.routes['GET /notifications'] = () => [buildNotification()];
+  await changeAppState('active');
+  await screen.findByText('Final: Ants 5–3 Bees');
+
+  socket.mode = 'echoing';
+  await advanceTime(4000);
+
+  expect(listAcknowledgedIds()).toEqual(['1']);
+});
+
 test('permission is requested by a tap, not at launch', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({status: 'undetermined'});
   const {server} = await openHome({'PATCH /me': () => ({})});
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Turn on'}));
+  const button = await screen.findByRole('button', {name: 'Turn on'});
+  Notifications.getPermissionsAsync.mockResolvedValue({status: 'granted'});
+  await userEvent.press(button);
 
   expect(server.listBodies('PATCH /me')).toEqual([{pushToken: expect.any(String)}]);
 });
@@ -101,7 +156,7 @@ test('a notification is not shown again after a restart', async () => {
   const routes = {'GET /notifications': () => [buildNotification()]};
   await openHome(routes);
   await screen.findByText('Final: Ants 5–3 Bees');
-  screen.unmount();
+  await screen.unmountAsync();
 
   const {receiveNotification} = await openHome(routes);
   await receiveNotification();

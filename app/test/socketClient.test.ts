@@ -11,8 +11,6 @@ async function openClient(mode = 'echoing') {
   return {server, client, handleResync};
 }
 
-afterEach(() => jest.clearAllTimers());
-
 test('connects with the token in the query', async () => {
   const {server} = await openClient();
   expect(server.sockets[0].url).toBe('wss://pinnie.test/api/ws?token=token');
@@ -49,6 +47,15 @@ test('replaces a connection that stops answering', async () => {
     WebSocket.CLOSED,
     WebSocket.OPEN,
   ]);
+});
+
+test('a repeated check does not postpone the response timeout', async () => {
+  const {server, client} = await openClient('silent');
+  client.checkConnection();
+  await jest.advanceTimersByTimeAsync(9000);
+  client.checkConnection();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(server.sockets[0].readyState).toBe(WebSocket.CLOSED);
 });
 
 test('does not queue a frame that is sent while disconnected', async () => {

@@ -13,6 +13,9 @@ export const respondWithError = (status, data) => () => {
   throw new AxiosError(`Status ${status}`, undefined, undefined, undefined, {status, data});
 };
 
+export const respondAfter = (delayMs, handleRequest) => () =>
+  new Promise(resolve => setTimeout(resolve, delayMs)).then(handleRequest);
+
 /** A handler for a request that gets no answer. */
 export function dropConnection() {
   throw new AxiosError('Network Error');

@@ -12,6 +12,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: {open: jest.fn()},
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
@@ -31,6 +37,8 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {HIGH: 6},
   getPermissionsAsync: jest.fn(async () => ({status: 'granted'})),
   requestPermissionsAsync: jest.fn(async () => ({granted: true})),
+  setNotificationHandler: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -38,11 +46,22 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({remove: jest.fn()})),
 }));
 
+// Not `fakeTimers.enableGlobally`: Testing Library replaces the fake clock when it is imported,
+// which leaves React's scheduler with the `setImmediate` of a clock that never advances.
+jest.useFakeTimers();
+
 // Counted in fake time, so it does not depend on the speed of the machine.
 configure({asyncUtilTimeout: 2500});
+
+const consoleErrorSpy = jest.spyOn(console, 'error');
 
 beforeEach(async () => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
   await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  expect(consoleErrorSpy).not.toHaveBeenCalled();
 });

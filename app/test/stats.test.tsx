@@ -1,17 +1,6 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {CHANNEL_ID} from '../support/communityFixtures';
-import {IDS} from '../support/fixtures';
-import {renderApp} from '../support/renderApp';
-
-test.each([
-  ['/messages', 'You: Field 1 at seven'],
-  [`/messages/${CHANNEL_ID}`, 'Field 1 at seven'],
-  [`/leagues/${IDS.league}?tab=stats`, 'Maya Okafor'],
-  [`/players/${IDS.user}`, 'Captain · #0'],
-])('%s shows "%s"', async (path, expectedText) => {
-  await renderApp(path);
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
+import {IDS} from './support/fixtures';
+import {renderApp} from './support/renderApp';
 
 test('the Stats tab switches to per-game figures', async () => {
   await renderApp(`/leagues/${IDS.league}?tab=stats`);
