@@ -17,6 +17,8 @@ export interface User {
   schoolId: string | null;
   schoolName: string | null;
   schoolTimeZone: string | null;
+  /** The season of the school's latest active league, or else of its latest in registration. */
+  currentSeason: string | null;
   /** Empty until the first sign-in is completed. */
   displayName: string;
   email: string;
@@ -64,7 +66,7 @@ export interface SignInResult {
 export const emailSchema = defineText('Email', 254)
   .lowercase()
   .transform((value: unknown) =>
-    typeof value === 'string' ? value.replace(/\+[^@]*@/, '@') : value,
+    typeof value === 'string' ? value.replace(/^([^+@]*)\+[^@]*@/, '$1@') : value,
   )
   .email('Enter an email such as you@school.edu.')
   .required('Enter your school email.');

@@ -6,4 +6,6 @@ export interface ErrorBody {
   code?: RefusalCode;
   /** With `staleVersion`: the stored version that `message` describes. */
   version?: number;
+  /** With `staleVersion`: the game's teams at `version`, home first. */
+  teamIds?: string[];
 }

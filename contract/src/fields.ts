@@ -5,6 +5,8 @@ const DAY_PATTERN = /^2\d{3}-\d{2}-\d{2}$/;
 const INSTANT_PATTERN = /^.{10}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-]\d{2}:\d{2})$/;
 // PostgreSQL rejects NUL bytes and, in jsonb, unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/gu;
+// NFC composes at most this many code units into one.
+const MAX_DECOMPOSITION_LENGTH = 4;
 
 function isCalendarDay(value: string): boolean {
   return DAY_PATTERN.test(value) && new Date(value).toJSON()?.startsWith(value) === true;
@@ -27,9 +29,11 @@ function defineString(label: string, normalize: (value: string) => string) {
 
 /** Text that may span lines: trimmed, NFC-normalized and free of control characters. */
 export function defineMultilineText(label: string, maxLength: number) {
-  return defineString(label, value =>
-    value.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim(),
-  ).max(maxLength, `${label} can have at most ${maxLength.toLocaleString('en-US')} characters.`);
+  return defineString(label, value => {
+    const text = value.replace(UNSTORABLE_CHARACTERS, '').trim();
+    // Normalizing is quadratic in a run of combining marks, so text that cannot fit skips it.
+    return text.length > maxLength * MAX_DECOMPOSITION_LENGTH ? text : text.normalize('NFC');
+  }).max(maxLength, `${label} can have at most ${maxLength.toLocaleString('en-US')} characters.`);
 }
 
 /** Single-line text: each run of whitespace becomes one space. */

@@ -30,6 +30,7 @@ export interface LeagueEntry {
   season: string;
   registrationWindow: RegistrationWindow;
   rosterMin: number;
+  /** The league's limit. In a league's team list, a joinable team has its `Team.rosterMax` here. */
   rosterMax: number;
   isForming: boolean;
   registrationId: string | null;

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import {isDatabaseUnavailable} from './db/availability';
+import {isDatabaseUnavailable} from './db/errors';
 
 /** Prints why a command failed, in one line, and exits with status 1. */
 export function exitWithError(error: Error & {code?: string}): never {

@@ -6,6 +6,17 @@ import {NotFoundError, RuleError, UnauthorizedError} from '../http/errors';
 import {publishChange} from '../realtime/events';
 import {listEligibleSchools} from './eligibleSchools';
 
+const CURRENT_SEASON = sql<string | null>`(
+  select season from leagues
+  where school_id = users.school_id and status in ('active', 'registration')
+  order by status = 'active' desc, reg_closes desc
+  limit 1
+)`;
+
+const TEAM_IDS = sql<string[]>`array(
+  select team_id from team_members where user_id = users.id and left_at is null
+)`;
+
 export function getUser(db: Database, userId: string): Promise<User> {
   return db
     .selectFrom('users')
@@ -15,11 +26,8 @@ export function getUser(db: Database, userId: string): Promise<User> {
     .select([
       'schools.name as schoolName',
       'schools.timeZone as schoolTimeZone',
-      sql<
-        string[]
-      >`array(select team_id from team_members where user_id = users.id and left_at is null)`.as(
-        'teamIds',
-      ),
+      CURRENT_SEASON.as('currentSeason'),
+      TEAM_IDS.as('teamIds'),
     ])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(() => new UnauthorizedError());

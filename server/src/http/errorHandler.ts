@@ -1,7 +1,7 @@
 import {LIMITS} from '@pinnie/contract/limits';
 import type {FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {isDatabaseUnavailable} from '../db/availability';
-import {HttpError} from './errors';
+import {isDatabaseUnavailable, isWriteConflict} from '../db/errors';
+import {HttpError, RuleError} from './errors';
 
 /** Maps any thrown value to an error that is safe to send, and logs the unexpected ones. */
 export function convertToHttpError(thrown: unknown, log: FastifyBaseLogger): HttpError {
@@ -15,6 +15,10 @@ export function convertToHttpError(thrown: unknown, log: FastifyBaseLogger): Htt
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new HttpError(error.statusCode, error.message);
+  }
+  if (isWriteConflict(error)) {
+    log.warn(error);
+    return new RuleError('Something changed while you were saving. Try again.');
   }
   log.error(error);
   return isDatabaseUnavailable(error)

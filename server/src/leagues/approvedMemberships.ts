@@ -1,5 +1,6 @@
+import {sql} from 'kysely';
 import type {Database} from '../db/database';
-import {matchAny} from '../db/expressions';
+import {matchAny, ROW_COUNT} from '../db/expressions';
 
 /** Selects one row for each current member of each approved team. */
 export function selectApprovedMemberships(db: Database) {
@@ -19,5 +20,17 @@ export function findApprovedMembership(db: Database, userId: string, leagueIds: 
     .select('leagues.name as leagueName')
     .where('userId', '=', userId)
     .where('leagueId', '=', matchAny(leagueIds))
+    .executeTakeFirst();
+}
+
+/** Finds a player on several of the league's approved teams, which only a completed league allows. */
+export function findSharedPlayer(db: Database, leagueId: string) {
+  return db
+    .selectFrom(selectApprovedMemberships(db).where('leagueId', '=', leagueId).as('memberships'))
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['displayName', sql<string[]>`array_agg(team_name order by team_name)`.as('teamNames')])
+    .groupBy('users.id')
+    .having(ROW_COUNT, '>', 1)
+    .limit(1)
     .executeTakeFirst();
 }

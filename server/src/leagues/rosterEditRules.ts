@@ -1,43 +1,34 @@
 import {formatCount, formatList} from '@pinnie/contract/wording';
-import {sql} from 'kysely';
-import type {Database} from '../db/database';
+import type {Database, Row} from '../db/database';
 import {ROW_COUNT} from '../db/expressions';
 import {RuleError} from '../http/errors';
 import {getSchoolToday} from '../schools/timeZone';
+import {findSharedPlayer} from './approvedMemberships';
 import type {LeagueChange} from './editRules';
 import {IS_ON_LEAGUE_ROSTER} from './leagueRoster';
 import {getRegistrationWindow} from './registrationWindow';
 
-function selectMembers(db: Database, leagueId: string) {
+function selectRosterSizes(db: Database, leagueId: string) {
   return db
     .selectFrom(['leagues', 'teamMembers'])
     .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
-    .where('leagues.id', '=', leagueId)
-    .where(IS_ON_LEAGUE_ROSTER);
-}
-
-function selectRosterSizes(db: Database, leagueId: string) {
-  return selectMembers(db, leagueId)
     .select(['teams.name', ROW_COUNT.as('playerCount')])
+    .where('leagues.id', '=', leagueId)
+    .where(IS_ON_LEAGUE_ROSTER)
     .groupBy('teams.id')
     .orderBy('playerCount');
 }
 
-function selectTeamIds(db: Database, leagueId: string, statuses: ('pending' | 'approved')[]) {
-  return db
+function listRegisteredRosters(db: Database, leagueId: string) {
+  const teamIds = db
     .selectFrom('registrations')
     .select('teamId')
     .where('leagueId', '=', leagueId)
-    .where('registrations.status', 'in', statuses);
+    .where('registrations.status', 'in', ['pending', 'approved']);
+  return selectRosterSizes(db, leagueId).where('teams.id', 'in', teamIds).execute();
 }
 
-function listRegisteredRosters(db: Database, leagueId: string) {
-  return selectRosterSizes(db, leagueId)
-    .where('teams.id', 'in', selectTeamIds(db, leagueId, ['pending', 'approved']))
-    .execute();
-}
-
-async function assertMinimumMet(db: Database, {id, rosterMin}: LeagueChange['after']) {
+async function assertMinimumMet(db: Database, {id, rosterMin}: Row<'leagues'>) {
   const [smallest] = await listRegisteredRosters(db, id);
   if (smallest && smallest.playerCount < rosterMin) {
     throw new RuleError(
@@ -46,7 +37,7 @@ async function assertMinimumMet(db: Database, {id, rosterMin}: LeagueChange['aft
   }
 }
 
-async function assertMaximumMet(db: Database, league: LeagueChange['after']) {
+async function assertMaximumMet(db: Database, league: Row<'leagues'>) {
   const {id, schoolId, rosterMax} = league;
   const rosters = await listRegisteredRosters(db, id);
   if (getRegistrationWindow(league, await getSchoolToday(db, schoolId)) !== 'closed') {
@@ -60,21 +51,12 @@ async function assertMaximumMet(db: Database, league: LeagueChange['after']) {
   }
 }
 
-async function assertNoSharedPlayer(db: Database, leagueId: string) {
-  const shared = await selectMembers(db, leagueId)
-    .innerJoin('users', 'users.id', 'teamMembers.userId')
-    .select([
-      'displayName',
-      sql<string[]>`array_agg(teams.name order by teams.name)`.as('teamNames'),
-    ])
-    .where('teams.id', 'in', selectTeamIds(db, leagueId, ['approved']))
-    .groupBy('users.id')
-    .having(ROW_COUNT, '>', 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (shared) {
+/** Throws a `RuleError` if reopening `league` would put a player on two of its teams. */
+export async function assertCanReopen(db: Database, league: Row<'leagues'>): Promise<void> {
+  const player = await findSharedPlayer(db, league.id);
+  if (player) {
     throw new RuleError(
-      `The season can't reopen, because ${shared.displayName} now plays for ${formatList(shared.teamNames)}.`,
+      `${league.name} can't reopen while ${player.displayName} plays for ${formatList(player.teamNames)}. Keep them on one roster, then try again.`,
     );
   }
 }
@@ -92,6 +74,6 @@ export async function assertRostersFit(db: Database, {before, after}: LeagueChan
     await assertMaximumMet(db, after);
   }
   if (isReopened) {
-    await assertNoSharedPlayer(db, after.id);
+    await assertCanReopen(db, before);
   }
 }

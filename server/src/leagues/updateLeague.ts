@@ -25,7 +25,7 @@ export async function publishLeagueEdit(
   await publishScheduleChange(trx, schoolId, id);
   await publishChange(trx, {schoolId}, [
     {type: 'Registrations', id},
-    {type: 'Announcements', id},
+    {type: 'Announcements'},
     {type: 'TeamList'},
     {type: 'Channels'},
   ]);

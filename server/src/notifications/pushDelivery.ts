@@ -7,6 +7,10 @@ import {EMAIL_DELAY_SECONDS} from './queueNotifications';
 
 const PAGE_SIZE = 200;
 
+const RECIPIENT_IDS = sql<string[]>`array(
+  select user_id from notification_recipients where notification_id = notifications.id
+)`;
+
 async function scheduleEmailJob(db: Database): Promise<void> {
   const runAt = addSecondsToNow(EMAIL_DELAY_SECONDS);
   await sql`select id from graphile_worker.add_job('emailNotifications', run_at => ${runAt})`.execute(
@@ -30,14 +34,7 @@ function pushNextPage(db: Database, pushGateway: PushSender): Promise<number> {
           .limit(PAGE_SIZE)
           .forNoKeyUpdate(),
       )
-      .returning([
-        ...NOTIFICATION_COLUMNS,
-        sql<
-          string[]
-        >`array(select user_id from notification_recipients where notification_id = notifications.id)`.as(
-          'userIds',
-        ),
-      ])
+      .returning([...NOTIFICATION_COLUMNS, RECIPIENT_IDS.as('userIds')])
       .execute();
     notifications.sort((first, second) => Number(first.id) - Number(second.id));
     for (const {userIds, kind, text, ...details} of notifications) {

@@ -3,8 +3,11 @@ import type {FastifyBaseLogger} from 'fastify';
 import pg from 'pg';
 import {EVENT_CHANNEL, type ServerEvent} from './events';
 
+// Idempotent, so it also serves as the heartbeat.
+const LISTEN_STATEMENT = `listen ${EVENT_CHANNEL}`;
 const RECONNECT_DELAY_MS = 1000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 3000;
+const HEARTBEAT_TIMEOUT_MS = 5000;
 
 /** `reconnected` is local to this process: events published during the outage were lost. */
 type ReceivedEvent = ServerEvent | {type: 'reconnected'};
@@ -15,6 +18,14 @@ export interface EventListener {
     handler: (event: Extract<ReceivedEvent, {type: Type}>) => void | Promise<void>,
   ): void;
   close(): Promise<void>;
+}
+
+/** Ends `client` once it stops answering. A listener sends nothing else that would reveal this. */
+function startHeartbeat(client: pg.Client): void {
+  const timer = setInterval(() => {
+    client.query(LISTEN_STATEMENT).catch(() => client.end());
+  }, HEARTBEAT_INTERVAL_MS);
+  client.once('end', () => clearInterval(timer));
 }
 
 /** Listens for `publishEvents` on a dedicated connection, which it restores after an outage. */
@@ -30,14 +41,15 @@ export async function startEventListener(
   let isClosed = false;
 
   async function connectClient() {
-    client = new pg.Client({...pool.options, keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS});
+    client = new pg.Client({...pool.options, query_timeout: HEARTBEAT_TIMEOUT_MS});
     client.on('error', error => log.warn(`Event listener connection failed: ${error.message}`));
     client.on('notification', ({payload}) => {
       const event = JSON.parse(payload ?? '') as ServerEvent;
       emitter.emit(event.type, event);
     });
     await client.connect();
-    await client.query(`listen ${EVENT_CHANNEL}`);
+    startHeartbeat(client);
+    await client.query(LISTEN_STATEMENT);
     client.once('end', scheduleReconnect);
   }
 

@@ -8,6 +8,7 @@ export const EVENT_CHANNEL = 'pinnie_events';
 
 // NOTIFY fails at 8,000 bytes; 100 user ids leave half of that for the frame.
 const USERS_PER_EVENT = 100;
+const RESOURCES_PER_FRAME = 50;
 
 export type Audience = {schoolId: string} | {userIds: string[]};
 
@@ -53,5 +54,9 @@ export function publishChange(
   audience: Audience,
   resources: Resource[],
 ): Promise<void> {
-  return publishFrames(db, audience, [{type: 'changed', resources}]);
+  return publishFrames(
+    db,
+    audience,
+    chunk(resources, RESOURCES_PER_FRAME).map(part => ({type: 'changed', resources: part})),
+  );
 }

@@ -27,6 +27,9 @@ async function assertApprovable(
   {registration, league, team}: RegistrationContext,
 ): Promise<void> {
   assertTeamsEditable(league);
+  if (league.status === 'draft') {
+    throw new RuleError(`${league.name} is a draft. Open registration before you approve a team.`);
+  }
   if (registration.status === 'withdrawn') {
     throw new RuleError(`${team.name} has withdrawn from ${league.name}.`);
   }

@@ -4,7 +4,7 @@ import type {DatabaseTransaction} from '../db/database';
 import {ForbiddenError, NotFoundError, RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {getLeague} from '../leagues/queries';
-import {lockLeague} from '../schools/scope';
+import {lockLeague, requireTeam} from '../schools/scope';
 import {listMembers, type TeamWithMembers} from '../teams/members';
 import {publishTeamChange} from '../teams/teamEvents';
 
@@ -31,11 +31,7 @@ export async function lockRegistration(
   const {leagueId, teamId} = registration;
   await lockLeague(trx, viewer, leagueId);
   const league = await getLeague(trx, viewer, leagueId);
-  const team = await trx
-    .selectFrom('teams')
-    .selectAll()
-    .where('id', '=', teamId)
-    .executeTakeFirstOrThrow();
+  const team = await requireTeam(trx, viewer, teamId);
   return {registration, league, team: {...team, members: await listMembers(trx, teamId)}};
 }
 

@@ -2,6 +2,7 @@ import {listTeamIds} from '@pinnie/contract/outcomes';
 import type {Registration} from '@pinnie/contract/registrations';
 import {formatCount} from '@pinnie/contract/wording';
 import type {Database, DatabaseTransaction, Row} from '../db/database';
+import {publishGameChanges} from '../games/gameEvents';
 import {RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {recordResultInTransaction} from '../results/recordResult';
@@ -43,6 +44,7 @@ async function forfeitGame(
       .set({status: 'scheduled', changeReason: null})
       .where('id', '=', id)
       .execute();
+    await publishGameChanges(trx, viewer.schoolId, [game]);
   }
   if (listTeamIds(game).length === 2) {
     await recordResultInTransaction(trx, viewer, id, {

@@ -1,4 +1,10 @@
-import {describeMatchup, describeOutcome, hasBegun, hasResult} from '@pinnie/contract/outcomes';
+import {
+  describeMatchup,
+  describeOutcome,
+  hasBegun,
+  hasResult,
+  listTeamIds,
+} from '@pinnie/contract/outcomes';
 import type {ResultConfirmation} from '@pinnie/contract/results';
 import {formatList} from '@pinnie/contract/wording';
 import type {GameChange} from '../brackets/advanceWinner';
@@ -31,6 +37,7 @@ export async function assertVersionCurrent(
     throw new RuleError(await describeLatestChange(db, game), {
       code: 'staleVersion',
       version: game.version,
+      teamIds: listTeamIds(game),
     });
   }
 }

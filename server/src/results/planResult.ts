@@ -1,4 +1,4 @@
-import {hasBegun, listTeamIds, type Outcome} from '@pinnie/contract/outcomes';
+import {hasBegun, hasResult, listTeamIds, type Outcome} from '@pinnie/contract/outcomes';
 import {TOURNAMENT_TIE_MESSAGE, type ResultRequest} from '@pinnie/contract/results';
 import {isEqual} from 'es-toolkit';
 import {advanceWinner, type BracketState, type GameChange} from '../brackets/advanceWinner';
@@ -63,4 +63,13 @@ export function listResetGames(changes: GameChange[]): GameRow[] {
     .slice(1)
     .map(change => change.before)
     .filter(hasBegun);
+}
+
+/** The final's result completes a tournament, and losing that result makes it active again. */
+export function getNewTournamentStatus(changes: GameChange[]): 'active' | 'completed' | null {
+  const final = changes.find(({after}) => after.bracketSlot !== null && after.nextGameId === null);
+  if (!final || hasResult(final.before) === hasResult(final.after)) {
+    return null;
+  }
+  return hasResult(final.after) ? 'completed' : 'active';
 }

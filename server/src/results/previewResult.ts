@@ -4,12 +4,13 @@ import type {GameChange} from '../brackets/advanceWinner';
 import type {Database} from '../db/database';
 import {getWinnerId, presentGame, type GameRow} from '../games/presentGame';
 import type {Viewer} from '../http/viewer';
+import {assertCanReopen} from '../leagues/rosterEditRules';
 import {addressNotifications} from '../notifications/recipients';
 import {requireLeagueOfGame} from '../schools/scope';
 import {loadSeason} from '../standings/loadSeason';
 import {rankTeams, type CountedGame} from '../standings/rankTeams';
 import {loadResultContext} from './loadResultContext';
-import {listResetGames, planResult} from './planResult';
+import {getNewTournamentStatus, listResetGames, planResult} from './planResult';
 import {draftResultNotifications} from './resultNotifications';
 
 /** A game with a result has both teams and both scores; the table's constraints guarantee it. */
@@ -52,6 +53,9 @@ export async function previewResult(
   const league = await requireLeagueOfGame(db, viewer, gameId);
   const context = await loadResultContext(db, viewer, league, gameId);
   const changes = planResult(context, request);
+  if (getNewTournamentStatus(changes) === 'active') {
+    await assertCanReopen(db, league);
+  }
   const [requestedChange, nextChange] = changes;
   const game = requestedChange?.after ?? context.game;
   const notifications = await addressNotifications(db, draftResultNotifications(changes));

@@ -3,9 +3,9 @@ import type {League} from '@pinnie/contract/leagues';
 import {isEqual, pick} from 'es-toolkit';
 import {publishBracket} from '../brackets/seedBracket';
 import type {Database, DatabaseTransaction} from '../db/database';
-import {matchAny, ROW_COUNT} from '../db/expressions';
 import {RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
+import {findSharedPlayer, selectApprovedMemberships} from '../leagues/approvedMemberships';
 import {insertLeague} from '../leagues/createLeague';
 import {assertTeamsApproved} from '../leagues/leagueRoster';
 import {getLeague} from '../leagues/queries';
@@ -14,31 +14,19 @@ import {lockLeague, runWithSchoolLock} from '../schools/scope';
 import {getSchoolToday} from '../schools/timeZone';
 import {assertLeagueHasStandings, listPlayoffSeedings} from './playoffField';
 
-function listPlayers(db: Database, teamIds: string[]) {
-  return db
-    .selectFrom('teamMembers')
-    .innerJoin('users', 'users.id', 'teamMembers.userId')
-    .select(['users.id', 'displayName', ROW_COUNT.as('teamCount')])
-    .where('teamId', '=', matchAny(teamIds))
-    .where('leftAt', 'is', null)
-    .groupBy('users.id')
-    .execute();
-}
-
 async function registerTeams(trx: DatabaseTransaction, leagueId: string, teamIds: string[]) {
-  const players = await listPlayers(trx, teamIds);
-  // Once a league is completed, nothing stops a player from joining a second of its teams.
-  const sharedPlayer = players.find(player => player.teamCount > 1);
+  await trx
+    .insertInto('registrations')
+    .values(teamIds.map(teamId => ({leagueId, teamId, status: 'approved'})))
+    .execute();
+  const sharedPlayer = await findSharedPlayer(trx, leagueId);
   if (sharedPlayer) {
     throw new RuleError(
       `${sharedPlayer.displayName} is on more than one of these teams, and can play for only one.`,
     );
   }
-  await trx
-    .insertInto('registrations')
-    .values(teamIds.map(teamId => ({leagueId, teamId, status: 'approved'})))
-    .execute();
-  await publishChange(trx, {userIds: players.map(player => player.id)}, [
+  const members = await selectApprovedMemberships(trx).where('leagueId', '=', leagueId).execute();
+  await publishChange(trx, {userIds: members.map(member => member.userId)}, [
     {type: 'TeamList'},
     {type: 'Channels'},
   ]);
@@ -82,6 +70,7 @@ export function createPlayoffs(
     });
     await registerTeams(trx, tournament.id, teamIds);
     await publishBracket(trx, viewer, tournament, teamIds);
+    await publishChange(trx, {schoolId: viewer.schoolId}, [{type: 'LeagueGames', id: leagueId}]);
     return getLeague(trx, viewer, tournament.id);
   });
 }

@@ -4,6 +4,7 @@ import type {Database, DatabaseTransaction, Row, Tables} from '../db/database';
 import {acquireLock} from '../db/expressions';
 import {NotFoundError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
+import {createKeyedQueue} from '../utils/keyedQueue';
 
 /** The part of a viewer that decides which leagues are visible. */
 export type Scope = Pick<Viewer, 'schoolId' | 'isAdmin'>;
@@ -67,13 +68,15 @@ export function lockLeagueOfGame(
     .executeTakeFirstOrThrow(() => new NotFoundError('game'));
 }
 
+/** Includes deleted teams, whose results stay in their leagues. */
+export function selectSchoolTeams(db: Database, {schoolId}: Scope) {
+  return db.selectFrom('teams').selectAll().where('schoolId', '=', schoolId);
+}
+
+/** Also finds a deleted team. */
 export function requireTeam(db: Database, scope: Scope, teamId: string): Promise<Row<'teams'>> {
-  return db
-    .selectFrom('teams')
-    .selectAll()
+  return selectSchoolTeams(db, scope)
     .where('id', '=', teamId)
-    .where('schoolId', '=', scope.schoolId)
-    .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new NotFoundError('team'));
 }
 
@@ -86,6 +89,9 @@ export function requireSchoolmate(db: Database, scope: Scope, userId: string) {
     .executeTakeFirstOrThrow(() => new NotFoundError('person'));
 }
 
+// Writers wait here for their turn, so that they do not occupy the pool and block every read.
+const enqueueSchoolWrite = createKeyedQueue();
+
 /**
  * Runs `operation` under the school's advisory lock. Roster, registration and schedule rules span
  * leagues, so their writes take this lock first, and any league lock after it.
@@ -95,8 +101,10 @@ export function runWithSchoolLock<Result>(
   {schoolId}: Pick<Scope, 'schoolId'>,
   operation: (trx: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async trx => {
-    await acquireLock(trx, `school:${schoolId}`);
-    return operation(trx);
-  });
+  return enqueueSchoolWrite(schoolId, () =>
+    db.transaction().execute(async trx => {
+      await acquireLock(trx, `school:${schoolId}`);
+      return operation(trx);
+    }),
+  );
 }

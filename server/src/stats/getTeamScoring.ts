@@ -1,8 +1,7 @@
 import type {TeamScoring} from '@pinnie/contract/stats';
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
-import {NotFoundError} from '../http/errors';
-import {requireLeague, type Scope} from '../schools/scope';
+import {requireLeague, requireTeam, type Scope} from '../schools/scope';
 import {getTeamGame} from '../standings/rankTeams';
 import {selectFinalGames} from './queries';
 import {summarizeScoring} from './statFigures';
@@ -14,12 +13,7 @@ export async function getTeamScoring(
   teamId: string,
 ): Promise<TeamScoring> {
   await requireLeague(db, scope, leagueId);
-  // Unlike `requireTeam`, this accepts a deleted team, whose results stay in its leagues.
-  await db
-    .selectFrom('teams')
-    .select('id')
-    .where(eb => eb.and({id: teamId, schoolId: scope.schoolId}))
-    .executeTakeFirstOrThrow(() => new NotFoundError('team'));
+  await requireTeam(db, scope, teamId);
 
   const opponentId = sql<string>`coalesce(nullif(home_team_id, ${teamId}), away_team_id)`;
   const rows = await selectFinalGames(db, leagueId)

@@ -16,6 +16,9 @@ export const JOIN_REQUEST_COLUMNS = [
   'joinRequests.createdAt',
 ] as const;
 
+/** A literal, because a generic plan cannot match a parameter to the partial index. */
+export const IS_PENDING_REQUEST = sql<boolean>`join_requests.status = 'pending'`;
+
 export function selectJoinRequests(db: Database, {schoolId}: Viewer) {
   return db
     .selectFrom('joinRequests')
@@ -36,7 +39,7 @@ export async function listPendingJoinRequests(
   const requests = await selectJoinRequests(db, viewer)
     .innerJoin('users', 'users.id', 'userId')
     .select(['teams.name as teamName', 'displayName', 'photoUrl'])
-    .where('status', '=', 'pending')
+    .where(IS_PENDING_REQUEST)
     .where(eb => eb('userId', '=', viewer.userId).or('teamId', '=', anyCaptainedTeam))
     .orderBy('joinRequests.createdAt')
     .execute();

@@ -6,7 +6,7 @@ import {ForbiddenError, NotFoundError, RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {requireSchoolmate, runWithSchoolLock} from '../schools/scope';
 import {publishJoinRequestChange} from './joinRequestEvents';
-import {JOIN_REQUEST_COLUMNS, selectJoinRequests} from './joinRequestQueries';
+import {IS_PENDING_REQUEST, JOIN_REQUEST_COLUMNS, selectJoinRequests} from './joinRequestQueries';
 import {assertWithinJoinRequestRate} from './joinRequestRate';
 import {listEntries} from './leagueEntries';
 import {assertCaptain, requireTeamWithMembers, type TeamWithMembers} from './members';
@@ -60,7 +60,7 @@ export function createJoinRequest(
     const pending = await selectJoinRequests(trx, viewer)
       .where('teamId', '=', teamId)
       .where('userId', '=', userId)
-      .where('status', '=', 'pending')
+      .where(IS_PENDING_REQUEST)
       .executeTakeFirst();
     if (pending?.direction === direction) {
       throw new RuleError(`That ${direction} is already waiting for an answer.`);

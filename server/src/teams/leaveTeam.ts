@@ -3,6 +3,7 @@ import type {DatabaseTransaction, Row} from '../db/database';
 import {CLOCK_TIMESTAMP, NOW} from '../db/expressions';
 import type {Viewer} from '../http/viewer';
 import {publishChange} from '../realtime/events';
+import {IS_PENDING_REQUEST} from './joinRequestQueries';
 import {listEntries} from './leagueEntries';
 import {buildMembershipUpdate, listMembers} from './members';
 import {publishApprovedTeamsChange, publishTeamChange, queueTeamNotifications} from './teamEvents';
@@ -34,7 +35,7 @@ async function deleteEmptyTeam(trx: DatabaseTransaction, team: Row<'teams'>): Pr
     .updateTable('joinRequests')
     .set({status: 'cancelled'})
     .where('teamId', '=', team.id)
-    .where('status', '=', 'pending')
+    .where(IS_PENDING_REQUEST)
     .returning('userId')
     .execute();
   const userIds = cancelledRequests.map(request => request.userId);

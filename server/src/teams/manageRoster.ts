@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {TeamMember, UpdateMemberRequest} from '@pinnie/contract/teams';
 import type {Database} from '../db/database';
 import {NotFoundError, RuleError} from '../http/errors';
@@ -75,6 +76,12 @@ export function removeMember(
     requireMember(team, userId);
     if (userId !== viewer.userId) {
       assertCaptainOrAdmin(team, viewer);
+      // The removed member knows the team's link.
+      await trx
+        .updateTable('teams')
+        .set({joinCode: randomUUID()})
+        .where('id', '=', teamId)
+        .execute();
       await queueTeamNotifications(trx, team, [
         {text: `You were removed from ${team.name}.`, audience: {userIds: [userId]}},
       ]);

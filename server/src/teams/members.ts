@@ -1,6 +1,6 @@
 import type {TeamMember} from '@pinnie/contract/teams';
 import type {Database, DatabaseTransaction, Row} from '../db/database';
-import {ForbiddenError} from '../http/errors';
+import {ForbiddenError, NotFoundError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
 import {requireTeam} from '../schools/scope';
 
@@ -35,6 +35,9 @@ export async function requireTeamWithMembers(
   teamId: string,
 ): Promise<TeamWithMembers> {
   const team = await requireTeam(db, viewer, teamId);
+  if (team.deletedAt) {
+    throw new NotFoundError('team');
+  }
   return {...team, members: await listMembers(db, teamId)};
 }
 

@@ -1,22 +1,19 @@
 import type {Game} from '@pinnie/contract/games';
-import {isCompetingEntry, isListedEntry} from '@pinnie/contract/leagueEntries';
+import {isCompetingEntry, isJoinableEntry, isListedEntry} from '@pinnie/contract/leagueEntries';
 import type {LeagueEntry, OwnTeam, Team} from '@pinnie/contract/teams';
+import {groupBy, mapValues} from 'es-toolkit';
 import type {Database, Row} from '../db/database';
 import {ROW_COUNT} from '../db/expressions';
 import {presentGame} from '../games/presentGame';
 import {selectGames} from '../games/queries';
 import {NotFoundError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
-import {requireLeague} from '../schools/scope';
+import {requireLeague, requireTeam, selectSchoolTeams} from '../schools/scope';
 import {compareNames} from '../utils/compareNames';
 import {loadEntryDetails} from './entryDetails';
 import {filterVisibleEntries, listEntries} from './leagueEntries';
 import {listMembers} from './members';
 import {getRosterMax} from './rosterRules';
-
-function selectSchoolTeams(db: Database, {schoolId}: Viewer) {
-  return db.selectFrom('teams').selectAll().where('schoolId', '=', schoolId);
-}
 
 async function loadTeam(db: Database, viewer: Viewer, team: Row<'teams'>): Promise<Team> {
   const {id, name, openToRequests, createdBy, joinCode} = team;
@@ -50,9 +47,7 @@ export async function getTeam(
   teamId: string,
   leagueId?: string,
 ): Promise<Team> {
-  const row = await selectSchoolTeams(db, viewer)
-    .where('id', '=', teamId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('team'));
+  const row = await requireTeam(db, viewer, teamId);
   const team = await loadTeam(db, viewer, row);
   const entry = team.entries.find(candidate => candidate.leagueId === leagueId);
   if (row.deletedAt && !(entry && isCompetingEntry(entry))) {
@@ -108,8 +103,12 @@ export async function listLeagueTeams(
 ): Promise<LeagueEntry[]> {
   await requireLeague(db, viewer, leagueId);
   const entries = await listEntries(db, {leagueIds: [leagueId]});
+  const teamIds = entries.filter(isJoinableEntry).map(entry => entry.teamId);
+  const entriesByTeam = groupBy(await listEntries(db, {teamIds}), entry => entry.teamId);
+  const rosterMaxByTeam = mapValues(entriesByTeam, getRosterMax);
   return entries
     .filter(isListedEntry)
+    .map(entry => ({...entry, rosterMax: rosterMaxByTeam[entry.teamId] ?? entry.rosterMax}))
     .sort((first, second) => compareNames(first.teamName, second.teamName));
 }
 
@@ -121,6 +120,7 @@ export async function listTeamGames(
   teamId: string,
 ): Promise<Game[]> {
   await requireLeague(db, viewer, leagueId);
+  await requireTeam(db, viewer, teamId);
   const rows = await selectGames(db, viewer)
     .where(eb => eb('homeTeamId', '=', teamId).or('awayTeamId', '=', teamId))
     .where('games.leagueId', '=', leagueId)

@@ -106,3 +106,11 @@ test("a new name refreshes teammates' rosters", async () => {
     .poll(() => connection.listFrames({type: 'changed'}))
     .toContainEqual({type: 'changed', resources: [{type: 'Team'}]});
 });
+
+test("the current season is an active league's before one in registration", async () => {
+  const {admin, createLeague, createSeason} = await createCampus(server);
+  await createSeason([], {season: 'Spring 2030'});
+  await createLeague([], {season: 'Summer 2030', regCloses: '2099-01-01'});
+
+  expect((await admin.get('/me')).currentSeason).toBe('Spring 2030');
+});

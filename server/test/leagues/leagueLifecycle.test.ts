@@ -109,7 +109,7 @@ describe('status', () => {
       admin,
       league,
       {status: 'active'},
-      `The season can't reopen, because ${displayName} now plays for Ants and Bees.`,
+      `${league.name} can't reopen while ${displayName} plays for Ants and Bees. Keep them on one roster, then try again.`,
     );
   });
 });

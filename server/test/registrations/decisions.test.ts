@@ -30,6 +30,17 @@ beforeEach(async () => {
 });
 
 describe('approval', () => {
+  test('is refused in a league that is a draft again', async () => {
+    league = await campus.createLeague();
+    team = await addRegistration(team, league);
+    await rejectTeam();
+    await admin.patch(`/leagues/${league.id}`, {status: 'draft'});
+
+    expect(await approveTeam()).toEqual(
+      buildRefusal(`${league.name} is a draft. Open registration before you approve a team.`),
+    );
+  });
+
   test('notifies each member once, also after a retry', async () => {
     await approveTeam();
     await approveTeam();

@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {sql} from 'kysely';
-import {expect, onTestFinished, test} from 'vitest';
+import {beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 import {createCampus} from '../support/campus';
 import {startTestServer} from '../support/testServer';
 
@@ -151,4 +151,35 @@ test('a failure in mid-transaction leaves no score, advance, history or notifica
   expect(await tournament.listGames()).toEqual(gamesBefore);
   expect(await admin.get(`/games/${semifinal.id}/history`)).toEqual([]);
   expect(await tournament.teams.Ants.captain.listNotifications('scored')).toEqual([]);
+});
+
+test('a stale version is refused with the current teams', async () => {
+  const {getGame, teams} = await createFinishedTournament();
+
+  const {body} = await requestScore(await getGame('Final'), 0, 1, {version: 1});
+
+  expect(body).toMatchObject({code: 'staleVersion', teamIds: [teams.Ants.id, teams.Bees.id]});
+});
+
+describe('when a player has joined a second team of a finished tournament', () => {
+  let final;
+  let expectedMessage;
+
+  beforeEach(async () => {
+    const {name, teams, getGame} = await createFinishedTournament();
+    const {displayName} = await teams.Ants.addMember(teams.Dogs.captain);
+    final = await getGame('Final');
+    expectedMessage = `${name} can't reopen while ${displayName} plays for Ants and Dogs. Keep them on one roster, then try again.`;
+  });
+
+  test.each(['reopen', 'reopen/preview'])('%s is refused with the name', async action => {
+    const response = await admin.request('POST', `/games/${final.id}/${action}`, {
+      version: final.version,
+    });
+    expect(response).toEqual({status: 409, body: {message: expectedMessage}});
+  });
+
+  test('the final can still be corrected', async () => {
+    expect((await saveScore(final, 0, 3)).winnerTeamId).toBe(final.awayTeamId);
+  });
 });

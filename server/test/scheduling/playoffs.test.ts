@@ -114,3 +114,32 @@ test('a player on two of the teams is named, and nothing is created', async () =
   await expect(createPlayoffs(['Dogs', 'Cats'])).rejects.toThrow(captain.displayName);
   expect((await getField()).existingPlayoffs).toEqual([]);
 });
+
+test('deleting playoffs returns their teams to the field', async () => {
+  const {admin, createPlayoffs, listFieldNames} = await createSeason();
+  const playoffs = await createPlayoffs(['Dogs', 'Cats']);
+
+  await admin.delete(`/leagues/${playoffs.id}`);
+
+  expect(await listFieldNames()).toEqual(['Dogs', 'Cats', 'Bees', 'Ants']);
+});
+
+test('the players of deleted playoffs are notified', async () => {
+  const {admin, league, createPlayoffs} = await createSeason();
+  const playoffs = await createPlayoffs(['Dogs', 'Cats'], 'Spring Cup');
+
+  await admin.delete(`/leagues/${playoffs.id}`);
+
+  expect(await listNotificationTexts(league.teams.Cats, 'moved')).toEqual([
+    'Spring Cup is cancelled',
+  ]);
+});
+
+test('playoffs cannot be deleted once a game has begun', async () => {
+  const {admin, createPlayoffs} = await createSeason();
+  const playoffs = await createPlayoffs(['Dogs', 'Cats']);
+  const [final] = await admin.get(`/leagues/${playoffs.id}/games`);
+  await admin.post(`/games/${final.id}/score`, {homeScore: 0, awayScore: 0, final: false});
+
+  await expect(admin.delete(`/leagues/${playoffs.id}`)).rejects.toThrow('a game has begun');
+});

@@ -19,10 +19,17 @@ async function openSocket(origin, token) {
   };
 }
 
+let requestCount = 0;
+
+/** Alternates between the servers, as a load balancer does, when `origin` is a list. */
+function pickOrigin(origin) {
+  return Array.isArray(origin) ? origin[requestCount++ % origin.length] : origin;
+}
+
 /** `request` resolves to `{status, body}`. The verbs resolve to the body, and reject on an error status. */
 export function createApiClient(origin, token = null) {
   async function request(method, path, body = undefined) {
-    const response = await fetch(`${origin}/api${path}`, {
+    const response = await fetch(`${pickOrigin(origin)}/api${path}`, {
       method,
       headers: {
         ...(token && {authorization: `Bearer ${token}`}),
@@ -52,6 +59,6 @@ export function createApiClient(origin, token = null) {
     put: createVerb('PUT'),
     patch: createVerb('PATCH'),
     delete: createVerb('DELETE'),
-    openSocket: () => openSocket(origin, token),
+    openSocket: () => openSocket(pickOrigin(origin), token),
   };
 }

@@ -13,7 +13,7 @@ const STARTUP_TIMEOUT_MS = 60_000;
 const resolveBundle = name => fileURLToPath(new URL(`../../dist/${name}.js`, import.meta.url));
 
 /** Runs the output of `npm run build` as child processes, on a temporary database and SMTP server. */
-export async function startProductionStack() {
+export async function startProductionStack({serverCount = 1} = {}) {
   const temporaryDatabase = await createTemporaryDatabase();
   const smtp = await startSmtpServer();
   const {db} = connectDatabase(temporaryDatabase.url);
@@ -67,9 +67,11 @@ export async function startProductionStack() {
     await temporaryDatabase.drop();
   }
 
-  const server = await startServer();
+  const initialServers = await Promise.all(Array.from({length: serverCount}, () => startServer()));
+  const [server] = initialServers;
   return {
     origin: server.origin,
+    origins: initialServers.map(({origin}) => origin),
     db,
     databaseName: temporaryDatabase.name,
     smtp,

@@ -1,6 +1,7 @@
 import {countBy} from 'es-toolkit';
-import {expect, test} from 'vitest';
+import {afterAll, expect, test} from 'vitest';
 import {createCampus} from '../support/campus';
+import {startProductionStack} from '../support/productionStack';
 import {
   addRegistration,
   answerRequest,
@@ -13,9 +14,12 @@ import {
   setRegistrationStatus,
   updateMember,
 } from '../support/teamActions';
-import {startTestServer} from '../support/testServer';
 
-const campus = await createCampus(await startTestServer());
+// One process queues a school's writes in memory, so only two exercise the database's locks.
+const stack = await startProductionStack({serverCount: 2});
+afterAll(stack.stop);
+
+const campus = await createCampus({db: stack.db, origin: stack.origins});
 const {admin} = campus;
 
 const TEAM_NAMES = ['Ants', 'Bees', 'Cats', 'Dogs', 'Eels', 'Foxes'];

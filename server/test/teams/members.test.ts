@@ -27,6 +27,18 @@ describe('on a team of three', () => {
     [captain, firstPlayer, secondPlayer] = team.members;
   });
 
+  test("removing a member invalidates the team's link", async () => {
+    const {joinCode} = await getTeam(team);
+    await removeMember(captain, team, firstPlayer);
+    expect((await firstPlayer.request('GET', `/team-links/${joinCode}`)).status).toBe(404);
+  });
+
+  test("leaving keeps the team's link", async () => {
+    const {joinCode} = await getTeam(team);
+    await leaveTeam(firstPlayer, team);
+    expect((await getTeam(team)).joinCode).toBe(joinCode);
+  });
+
   test('a player sets their own jersey, and 0 is valid', async () => {
     await updateMember(firstPlayer, team, firstPlayer, {jersey: 0});
     expect((await getTeam(team)).members[1].jersey).toBe(0);

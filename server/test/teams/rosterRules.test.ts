@@ -6,6 +6,7 @@ import {
   buildRefusal,
   getTeam,
   leaveTeam,
+  registerTeam,
   sendInvite,
   sendRequest,
 } from '../support/teamActions';
@@ -74,4 +75,11 @@ describe('one approved team per league', async () => {
     await leaveTeam(player, teams.Ants);
     expect((await sendRequest(player, teams.Bees)).status).toBe(200);
   });
+});
+
+test("a league's team list gives the smaller rosterMax of a team's other league", async () => {
+  const league = await campus.createLeague(['Ants'], {rosterMax: 10});
+  await registerTeam(league.teams.Ants, await campus.createLeague([], {rosterMax: 2}));
+
+  expect(await campus.admin.get(`/leagues/${league.id}/teams`)).toMatchObject([{rosterMax: 2}]);
 });
