@@ -1,5 +1,5 @@
 import shieldLockOutline from '@iconify-icons/mdi/shield-lock-outline';
-import {Suspense, type ComponentType} from 'react';
+import type {ComponentType} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {createLazyComponent} from '../components/screen/createLazyComponent';
 import {EmptyState} from '../components/screen/EmptyState';
@@ -50,9 +50,7 @@ export function defineRoute<Props extends object>(
     }
     return (
       <ErrorBoundary FallbackComponent={FailedScene}>
-        <Suspense fallback={<LoadingScene />}>
-          <Scene {...props} />
-        </Suspense>
+        <Scene {...props} />
       </ErrorBoundary>
     );
   }

@@ -1,10 +1,10 @@
-import {
-  CHAT_LIMITS,
-  type Channel,
-  type ChatMessage,
-  type MessageKey,
-  type ReadMarker,
+import type {
+  Channel,
+  ChatMessage,
+  MessageKey,
+  ReadMarker,
 } from '@pinnie/contract/chat';
+import {LIMITS} from '@pinnie/contract/limits';
 
 const getLastSequence = (channel: Channel) => Number(channel.lastMessage?.id ?? 0);
 
@@ -14,7 +14,7 @@ export function applyMessage(channel: Channel, message: ChatMessage): Channel {
   }
   // The user's own message is preceded by a read marker that covers it.
   const isUnread = Number(message.id) > Number(channel.lastReadId);
-  const unreadCount = Math.min(channel.unreadCount + (isUnread ? 1 : 0), CHAT_LIMITS.unreadCount);
+  const unreadCount = Math.min(channel.unreadCount + (isUnread ? 1 : 0), LIMITS.unreadCount);
   return {...channel, lastMessage: message, unreadCount};
 }
 

@@ -1,4 +1,5 @@
-import {CHAT_LIMITS, type ChatMessage} from '@pinnie/contract/chat';
+import type {ChatMessage} from '@pinnie/contract/chat';
+import {LIMITS} from '@pinnie/contract/limits';
 import type {ApiError} from '../networking/apiError';
 
 /** The loaded part of a channel: every message whose id is greater than `cursor`, oldest first. */
@@ -26,7 +27,7 @@ export async function fetchPageBefore(
   if (error) {
     return {error};
   }
-  const isFullPage = messages.length === CHAT_LIMITS.defaultPageSize;
+  const isFullPage = messages.length === LIMITS.defaultMessagesPerPage;
   return {data: {cursor: isFullPage ? Number(messages[0]?.id) - 1 : 0, messages}};
 }
 
@@ -38,12 +39,12 @@ export async function fetchAllPagesAfter(
   let hasNextPage = true;
   while (hasNextPage) {
     const after = Number(messages.at(-1)?.id ?? cursor);
-    const {data: page, error} = await fetchPage({after, limit: CHAT_LIMITS.maxPageSize});
+    const {data: page, error} = await fetchPage({after, limit: LIMITS.messagesPerPage});
     if (error) {
       return {error};
     }
     messages.push(...page);
-    hasNextPage = page.length === CHAT_LIMITS.maxPageSize;
+    hasNextPage = page.length === LIMITS.messagesPerPage;
   }
   return {data: {cursor, messages}};
 }

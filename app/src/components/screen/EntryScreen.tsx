@@ -76,7 +76,7 @@ export function EntryScreen({title, children}: PropsWithChildren<{title: string}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         onLayout={reportLayout}
-        style={isWideWindow ? styles.widePanel : styles.panel}
+        style={isWideWindow ? [styles.widePanel, {marginRight: insets.right}] : styles.panel}
         contentContainerStyle={[
           styles.form,
           isWideWindow && styles.wideForm,
