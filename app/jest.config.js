@@ -17,7 +17,6 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    fakeTimers: {enableGlobally: true},
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: {
