@@ -8,6 +8,11 @@ function isRecipientRejected(error: unknown): boolean {
   return command === 'RCPT TO' && responseCode >= 500;
 }
 
+/** A mail client decodes `=?charset?…?=` in a header, also when a user typed it. */
+function escapeEncodedWords(text: string): string {
+  return text.replaceAll('=?', '= ?');
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -18,7 +23,12 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   return {
     async send({to, subject, text}) {
       try {
-        await transport.sendMail({from, to: {name: '', address: to}, subject, text});
+        await transport.sendMail({
+          from,
+          to: {name: '', address: to},
+          subject: escapeEncodedWords(subject),
+          text,
+        });
       } catch (error) {
         throw isRecipientRejected(error)
           ? new RecipientRejectedError('The SMTP server rejected the recipient', {cause: error})

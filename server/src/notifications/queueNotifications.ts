@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {uniq} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {DatabaseTransaction} from '../db/database';
-import {addSecondsToNow} from '../db/expressions';
+import {addSecondsToNow, matchAny} from '../db/expressions';
 import {addressNotifications, type NotificationDraft} from './recipients';
 
 /** How long devices have to acknowledge a notification before it is emailed. */
@@ -22,6 +23,7 @@ export async function queueNotifications(
     return;
   }
   const batchId = batchSummary === null ? null : randomUUID();
+  const recipientIds = uniq(notifications.flatMap(({userIds}) => userIds));
   // `for key share` skips a recipient whose account is being deleted instead of failing on it.
   await sql`
     with draft as (
@@ -38,12 +40,13 @@ export async function queueNotifications(
       select id, kind, text, topic, "gameId", "announcementId", "teamId", "leagueId", "namedUserId",
         "startsAt", ${batchId}, ${batchSummary}
       from draft
+    ), recipient as materialized (
+      select id from users where id = ${matchAny(recipientIds)} for key share
     ), addressed as (
       insert into notification_recipients (notification_id, user_id, email_due_at)
-      select draft.id, recipient.id, ${addSecondsToNow(EMAIL_DELAY_SECONDS)}
-      from draft, lateral (
-        select id from users where id = any(draft."userIds") for key share
-      ) recipient
+      select draft.id, user_id, ${addSecondsToNow(EMAIL_DELAY_SECONDS)}
+      from draft, unnest("userIds") user_id
+      where user_id in (select id from recipient)
     )
     select id from graphile_worker.add_job('pushNotifications')
   `.execute(trx);

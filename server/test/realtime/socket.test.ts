@@ -1,8 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {LIMITS} from '@pinnie/contract/limits';
 import {range} from 'es-toolkit';
 import {expect, test} from 'vitest';
-import {publishFrames} from '../../src/realtime/events';
+import {publishChange, publishFrames} from '../../src/realtime/events';
 import {createApiClient} from '../support/apiClient';
 import {createCampus} from '../support/campus';
 import {startTestServer} from '../support/testServer';
@@ -59,4 +60,16 @@ test('a client that stops reading is disconnected, while one that reads misses n
 
   expect(stalled.listFrames({type: 'error'}).length).toBeLessThan(4000);
   expect(reading.listFrames({type: 'error'})).toHaveLength(4000);
+});
+
+test('a change to more resources than one NOTIFY payload holds arrives completely', async () => {
+  const user = await createUser();
+  const {listFrames} = await user.openSocket();
+  const resources = range(300).map(() => ({type: 'Registrations', id: randomUUID()}));
+
+  await publishChange(server.db, {userIds: [user.id]}, resources);
+
+  await expect
+    .poll(() => listFrames({type: 'changed'}).flatMap(frame => frame.resources))
+    .toEqual(expect.arrayContaining(resources));
 });
