@@ -1,5 +1,23 @@
 import {getButton, getInput} from './locators';
 
+export const SCORE_URL_PATTERN = '**/api/games/*/score';
+
+/** Creates a league with one game, in which Bees play at home to Ants. */
+export async function createGame(campus, gameFields = {}) {
+  const league = await campus.createSeason(['Ants', 'Bees']);
+  return {league, game: await league.postGame('Bees', 'Ants', gameFields)};
+}
+
+/** Delays the requests that match `urlPattern` until the returned function is called. */
+export async function holdRequests(page, urlPattern) {
+  let releaseRequests;
+  const release = new Promise(resolve => {
+    releaseRequests = resolve;
+  });
+  await page.route(urlPattern, route => release.then(() => route.fallback()));
+  return releaseRequests;
+}
+
 export async function typeScore(page, game, homeScore, awayScore) {
   await getInput(page, `${game.homeName} score`).fill(String(homeScore));
   await getInput(page, `${game.awayName} score`).fill(String(awayScore));

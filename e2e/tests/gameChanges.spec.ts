@@ -15,7 +15,7 @@ test("a game that an admin moves reaches a player's device as a banner", async (
   await getButton(adminPage, 'More actions').click();
   await getText(adminPage, 'Move game').click();
   await fillField(adminPage, 'Start time', '20:30');
-  await fillField(adminPage, 'Reason', 'Wet field');
+  await fillField(adminPage, 'Reason (optional)', 'Wet field');
   await getButton(adminPage, 'Move game').click();
 
   await expect(getBanner(playerPage, 'Moved: Ants vs Bees at Field 1 (Wet field)')).toContainText(
@@ -82,6 +82,23 @@ test('a rained-out game is rescheduled from the make-up list', async ({campus, o
   expect(await league.listGames()).toMatchObject([
     {status: 'scheduled', startsAt: '2030-03-08T00:00:00.000Z'},
   ]);
+});
+
+test("a device in another time zone is shown the school's time", async ({campus, openApp}) => {
+  const league = await campus.createSeason(['Ants', 'Bees']);
+  const game = await league.postGame('Ants', 'Bees', {startsAt: START_TIME});
+  const page = await openApp(campus.admin, `/admin/games/${game.id}/move`, {
+    timezoneId: 'Pacific/Auckland',
+  });
+  await expect(getText(page, 'On campus it is Tue Mar 5, 7:00 PM.')).toBeVisible();
+});
+
+test("a rain day starts on the school's date in any time zone", async ({campus, openApp}) => {
+  const page = await openApp(campus.admin, '/admin/rain-day', {
+    timezoneId: 'Pacific/Auckland',
+    beforeLoad: newPage => newPage.clock.setSystemTime(START_TIME),
+  });
+  await expect(page.getByLabel('Day', {exact: true})).toHaveValue('2030-03-05');
 });
 
 for (const [timezoneId, expectedStart] of [

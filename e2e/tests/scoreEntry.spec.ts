@@ -1,30 +1,13 @@
 import {getDay} from '../../server/test/support/campus';
 import {expect, test} from '../support/fixtures';
 import {getButton, getInput, getText} from '../support/locators';
-import {openScoreEntry, typeScore} from '../support/scoring';
-
-async function createGame(campus, gameFields = {}) {
-  const league = await campus.createSeason(['Ants', 'Bees']);
-  return {league, game: await league.postGame('Bees', 'Ants', gameFields)};
-}
-
-/** An admin has typed 5–3 when a colleague saves 2–1. The admin then taps Save. */
-async function provokeConflict(campus, openApp) {
-  const {game} = await createGame(campus);
-  const page = await openScoreEntry(openApp, campus.admin, game, [5, 3]);
-  const colleaguePage = await openScoreEntry(
-    openApp,
-    await campus.createUser('Sam Lee', {isAdmin: true}),
-    game,
-    [2, 1],
-  );
-  await getButton(colleaguePage, 'Save final score').click();
-  await expect(getText(colleaguePage, 'Saved the final score.')).toBeVisible();
-
-  await getButton(page, 'Save final score').click();
-  await expect(getText(page, 'Sam Lee already saved: Bees 2–1 Ants.')).toBeVisible();
-  return {page, getHomeScore: async () => (await campus.admin.get(`/games/${game.id}`)).homeScore};
-}
+import {
+  createGame,
+  holdRequests,
+  openScoreEntry,
+  SCORE_URL_PATTERN,
+  typeScore,
+} from '../support/scoring';
 
 test('from To score, a final takes three taps besides the digits', async ({campus, openApp}) => {
   const {game} = await createGame(campus, {startsAt: `${getDay(-1)}T17:00:00Z`});
@@ -45,6 +28,13 @@ test('from To score, a final takes three taps besides the digits', async ({campu
   });
 });
 
+test('Enter moves from the home score to the away score', async ({campus, openApp}) => {
+  const {game} = await createGame(campus);
+  const page = await openApp(campus.admin, `/admin/games/${game.id}/score`);
+  await getInput(page, 'Bees score').press('Enter');
+  await expect(getInput(page, 'Ants score')).toBeFocused();
+});
+
 test('the admin sees what a score changes before saving it', async ({campus, openApp}) => {
   const {game} = await createGame(campus);
   const page = await openScoreEntry(openApp, campus.admin, game, [5, 3]);
@@ -54,23 +44,58 @@ test('the admin sees what a score changes before saving it', async ({campus, ope
   await expect(getText(page, '2 players will be notified')).toBeVisible();
 });
 
-test("in a conflict, the admin can replace the colleague's score", async ({campus, openApp}) => {
-  const {page, getHomeScore} = await provokeConflict(campus, openApp);
-  await getButton(page, 'Replace with mine').click();
-  await expect.poll(getHomeScore).toBe(5);
+test('the preview is marked as outdated while a newer one loads', async ({campus, openApp}) => {
+  const {game} = await createGame(campus);
+  const page = await openScoreEntry(openApp, campus.admin, game, [5, 3]);
+  const indicator = page.getByRole('progressbar', {name: 'Updating'});
+  await expect(getText(page, 'Bees move up to 1st')).toBeVisible();
+  const releaseRequests = await holdRequests(page, '**/score/preview');
+
+  await typeScore(page, game, 5, 8);
+  await expect(indicator).toBeVisible();
+
+  releaseRequests();
+  await expect(getText(page, 'Ants stay 1st')).toBeVisible();
+  await expect(indicator).toBeHidden();
 });
 
-test("in a conflict, the admin can keep the colleague's score", async ({campus, openApp}) => {
-  const {page, getHomeScore} = await provokeConflict(campus, openApp);
-  await getButton(page, 'Keep theirs').click();
-  await expect(page.getByRole('heading', {name: 'To score'})).toBeVisible();
-  expect(await getHomeScore()).toBe(2);
+test('a double tap on Save sends one request', async ({campus, openApp}) => {
+  const {game} = await createGame(campus);
+  const page = await openScoreEntry(openApp, campus.admin, game, [5, 3]);
+  const requestUrls = [];
+  page.on('request', request => requestUrls.push(request.url()));
+  const releaseRequests = await holdRequests(page, SCORE_URL_PATTERN);
+
+  await getButton(page, 'Save final score').dblclick();
+  releaseRequests();
+
+  await expect(getText(page, 'Saved the final score.')).toBeVisible();
+  expect(requestUrls.filter(url => url.endsWith('/score'))).toHaveLength(1);
+});
+
+test('an unchanged result cannot be saved as a correction', async ({campus, openApp}) => {
+  const {game} = await createGame(campus);
+  await campus.saveScore(game, 5, 3);
+  const page = await openScoreEntry(openApp, campus.admin, game, [5, 3]);
+
+  await expect(getText(page, 'This is the saved result.')).toBeVisible();
+  await expect(getButton(page, 'Save correction')).toBeDisabled();
+});
+
+test("a forfeit's 0–1 is not offered as the final score", async ({campus, openApp}) => {
+  const {game} = await createGame(campus);
+  await campus.admin.post(`/games/${game.id}/forfeit`, {teamIds: [game.homeTeamId]});
+  const page = await openApp(campus.admin, `/admin/games/${game.id}/score`);
+
+  await page.getByRole('radio', {name: 'Final'}).click();
+
+  await expect(getInput(page, 'Ants score')).toHaveValue('');
 });
 
 test('a retry after a lost reply counts and notifies once', async ({campus, openApp}) => {
   const {league, game} = await createGame(campus);
   const page = await openScoreEntry(openApp, campus.admin, game, [5, 3]);
-  await page.route('**/api/games/*/score', route => route.fetch().then(() => route.abort()), {
+  await page.route(SCORE_URL_PATTERN, route => route.fetch().then(() => route.abort()), {
     times: 1,
   });
 

@@ -15,6 +15,20 @@ test('a bracket is seeded by hand, with its bye previewed', async ({campus, open
   await expect(getButton(page, /Final.*Bees.*Winner of SF2/)).toBeVisible();
 });
 
+test('Shuffle reorders the seeds', async ({campus, openApp}) => {
+  const tournament = await campus.createLeague(['Ants', 'Bees'], {type: 'tournament'});
+  const page = await openApp(campus.admin, `/admin/leagues/${tournament.id}/bracket`);
+  await expect(getButton(page, 'Ants, seed 1')).toBeVisible();
+  await page.evaluate(() => {
+    Math.random = () => 0;
+  });
+
+  await getButton(page, 'Shuffle').click();
+
+  await expect(getButton(page, 'Bees, seed 1')).toBeVisible();
+  await expect(getButton(page, 'Ants, seed 2')).toBeVisible();
+});
+
 test("a bracket's games get their times and venues in one step", async ({campus, openApp}) => {
   const tournament = await campus.createTournament(['Ants', 'Bees', 'Cats', 'Dogs']);
   const page = await openApp(campus.admin, `/admin/leagues/${tournament.id}/bracket`);
@@ -62,4 +76,33 @@ test('playoffs take the top teams of the standings', async ({campus, openApp}) =
 
   await getButton(page, 'See the bracket').click();
   await expect(page.getByRole('heading', {name: `${league.name} Playoffs`})).toBeVisible();
+});
+
+test('seeding warns of a team that still waits for approval', async ({campus, openApp}) => {
+  const tournament = await campus.createLeague(['Ants', 'Bees'], {type: 'tournament'});
+  const team = await campus.createTeam('Cats');
+  await team.captain.post('/registrations', {leagueId: tournament.id, teamId: team.id});
+  const page = await openApp(campus.admin, `/admin/leagues/${tournament.id}/bracket`);
+  await expect(getText(page, '1 team is waiting for approval')).toBeVisible();
+
+  await getButton(page, 'Review').click();
+  await getButton(page, 'Approve Cats').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Cats, seed 3')).toBeVisible();
+});
+
+test('playoffs that were created by mistake can be deleted', async ({campus, openApp}) => {
+  const league = await campus.createSeason(['Ants', 'Bees']);
+  const playoffs = await campus.admin.post(`/leagues/${league.id}/playoffs`, {
+    name: 'Cup',
+    teamIds: [league.teams.Ants.id, league.teams.Bees.id],
+  });
+  const page = await openApp(campus.admin, `/admin/leagues/${playoffs.id}`);
+
+  await getButton(page, 'Delete playoffs').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getText(page, 'Deleted Cup.')).toBeVisible();
+  expect(await campus.admin.get(`/leagues/${league.id}/playoffs`)).toEqual([]);
 });

@@ -1,9 +1,4 @@
-import type {
-  Channel,
-  ChatMessage,
-  MessageKey,
-  ReadMarker,
-} from '@pinnie/contract/chat';
+import type {Channel, ChatMessage, MessageKey, ReadMarker} from '@pinnie/contract/chat';
 import {LIMITS} from '@pinnie/contract/limits';
 
 const getLastSequence = (channel: Channel) => Number(channel.lastMessage?.id ?? 0);

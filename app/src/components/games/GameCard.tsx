@@ -5,20 +5,22 @@ import type {Game} from '@pinnie/contract/games';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useIsWideWindow} from '../../styles/layout';
 import type {ColorName, Tone} from '../../styles/palette';
 import {usePalette} from '../../styles/theme';
+import {useIsNarrowWindow} from '../../styles/useIsNarrowWindow';
 import {listGameSides} from '../../utils/gameSides';
 import {joinCaption} from '../../utils/text';
 import {formatRelativeDay, formatTime} from '../../utils/time';
 import {useNow} from '../../utils/useNow';
-import {Badge} from '../Badge';
+import {Badge, type BadgeProps} from '../Badge';
 import {Card} from '../Card';
-import {Crest} from '../Crest';
 import {Column, Row} from '../Flex';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {getStatusBadge} from './gameStatus';
 import {ScoreText} from './ScoreText';
+import {TeamLine} from './TeamLine';
 
 const STRIPE_COLORS: Partial<Record<Tone, ColorName>> = {
   win: 'win',
@@ -28,8 +30,37 @@ const STRIPE_COLORS: Partial<Record<Tone, ColorName>> = {
 };
 const DESTINATION_ICONS = {Game: chevronRight, ScoreEntry: pencilOutline, MoveGame: calendarEdit};
 const TIME_COLUMN_WIDTH = 76;
+const WIDE_TIME_COLUMN_WIDTH = 140;
 // A longer label would wrap in the time column, so its badge goes above the teams.
 const MAX_TIME_COLUMN_BADGE_LENGTH = 9;
+
+interface TimeColumnProps {
+  day: string | null;
+  time: string;
+  venue: string | null;
+  badge: BadgeProps | null;
+}
+
+function TimeColumn({day, time, venue, badge}: TimeColumnProps) {
+  const {fontScale} = useWindowDimensions();
+  const width = useIsWideWindow() ? WIDE_TIME_COLUMN_WIDTH : TIME_COLUMN_WIDTH;
+  return (
+    <Column gap={2} align="flex-start" style={{width: width * fontScale}}>
+      {day !== null && (
+        <Text variant="small" color="muted">
+          {day}
+        </Text>
+      )}
+      <Text variant="captionStrong">{time}</Text>
+      {venue !== null && (
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {venue}
+        </Text>
+      )}
+      {badge && <Badge {...badge} />}
+    </Column>
+  );
+}
 
 interface GameCardProps {
   game: Game;
@@ -47,7 +78,9 @@ export const GameCard = memo(function GameCard({
 }: GameCardProps) {
   const navigation = useNavigation();
   const palette = usePalette();
-  const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
+  const day = showsDay && game.startsAt ? formatRelativeDay(game.startsAt) : null;
+  const time = game.startsAt ? formatTime(game.startsAt) : 'Time to be set';
   const badge = getStatusBadge(game, useNow());
   const caption = joinCaption(
     showsLeague && game.leagueName,
@@ -55,7 +88,8 @@ export const GameCard = memo(function GameCard({
     game.nextGameId && game.bracketLabel,
     game.status === 'cancelled' && game.changeReason,
   );
-  const isBadgeWide = badge !== null && badge.label.length > MAX_TIME_COLUMN_BADGE_LENGTH;
+  const isBadgeAboveTeams =
+    badge !== null && (isNarrow || badge.label.length > MAX_TIME_COLUMN_BADGE_LENGTH);
   const opensForm = destination !== 'Game';
 
   return (
@@ -67,49 +101,33 @@ export const GameCard = memo(function GameCard({
         {borderLeftColor: palette[STRIPE_COLORS[badge?.tone ?? 'primary'] ?? 'primary']},
       ]}>
       <Row gap={8}>
-        <Column
-          gap={2}
-          align="flex-start"
-          style={{width: TIME_COLUMN_WIDTH * Math.min(fontScale, 1.5)}}>
-          {showsDay && game.startsAt ? (
-            <Text variant="small" color="muted">
-              {formatRelativeDay(game.startsAt)}
-            </Text>
-          ) : null}
-          <Text variant="captionStrong">
-            {game.startsAt ? formatTime(game.startsAt) : 'Time to be set'}
-          </Text>
-          {game.venue ? (
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {game.venue}
-            </Text>
-          ) : null}
-          {badge && !isBadgeWide && <Badge {...badge} />}
-        </Column>
+        {!isNarrow && (
+          <TimeColumn
+            day={day}
+            time={time}
+            venue={game.venue}
+            badge={isBadgeAboveTeams ? null : badge}
+          />
+        )}
         <Column grow gap={4}>
-          {(isBadgeWide || caption !== '') && (
+          {isNarrow && <Text variant="captionStrong">{joinCaption(day, time, game.venue)}</Text>}
+          {(isBadgeAboveTeams || caption !== '') && (
             <Row wrap style={styles.captionRow}>
-              {isBadgeWide && <Badge {...badge} />}
+              {isBadgeAboveTeams && <Badge {...badge} />}
               <Text variant="small" color="muted" style={styles.caption}>
                 {caption}
               </Text>
             </Row>
           )}
-          {listGameSides(game).map(({side, teamId, name, score, hasLost}) => {
-            const isMuted = hasLost || teamId === null || game.status === 'cancelled';
-            return (
-              <Row key={side} gap={8} style={styles.side}>
-                <Crest teamId={teamId} name={name} size={24} />
-                <Text
-                  variant={isMuted ? 'body' : 'bodyStrong'}
-                  color={isMuted ? 'muted' : 'text'}
-                  grow>
-                  {name}
-                </Text>
-                <ScoreText score={score} color={hasLost ? 'muted' : 'text'} />
-              </Row>
-            );
-          })}
+          {listGameSides(game).map(({side, teamId, name, score, hasLost}) => (
+            <TeamLine
+              key={side}
+              teamId={teamId}
+              name={name}
+              isMuted={hasLost || game.status === 'cancelled'}>
+              <ScoreText score={score} color={hasLost ? 'muted' : 'text'} />
+            </TeamLine>
+          ))}
         </Column>
         {destination && (
           <Icon source={DESTINATION_ICONS[destination]} color={opensForm ? 'primary' : 'muted'} />
@@ -123,5 +141,4 @@ const styles = StyleSheet.create({
   card: {paddingVertical: 12, paddingLeft: 12, paddingRight: 8, borderLeftWidth: 4},
   captionRow: {columnGap: 8, rowGap: 2},
   caption: {flexShrink: 1},
-  side: {minHeight: 26},
 });

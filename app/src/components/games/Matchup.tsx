@@ -2,6 +2,7 @@ import type {Game} from '@pinnie/contract/games';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useGetStandingsQuery} from '../../repositories/standings';
+import {useIsNarrowWindow} from '../../styles/useIsNarrowWindow';
 import {getGameSide, type GameSide} from '../../utils/gameSides';
 import {formatOrdinal, formatRecord} from '../../utils/standingsText';
 import {joinCaption} from '../../utils/text';
@@ -44,16 +45,25 @@ function MatchupTeam({game, side, onPressTeam}: MatchupProps & Pick<GameSide, 's
   );
 }
 
-/** Both teams with their records, on either side of `children`. For a dark or blue background. */
+/**
+ * Both teams with their records, on either side of `children` or, in a narrow window, below them.
+ * For a dark or blue background.
+ */
 export function Matchup({children, ...teamProps}: MatchupProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row gap={8} align="flex-start">
-      <MatchupTeam side="home" {...teamProps} />
-      <Column align="center" justify="center" style={styles.center}>
-        {children}
-      </Column>
-      <MatchupTeam side="away" {...teamProps} />
-    </Row>
+    <Column gap={12}>
+      {isNarrow && <Column align="center">{children}</Column>}
+      <Row gap={8} align="flex-start">
+        <MatchupTeam side="home" {...teamProps} />
+        {!isNarrow && (
+          <Column align="center" justify="center" style={styles.center}>
+            {children}
+          </Column>
+        )}
+        <MatchupTeam side="away" {...teamProps} />
+      </Row>
+    </Column>
   );
 }
 

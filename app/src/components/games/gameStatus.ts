@@ -1,5 +1,5 @@
 import type {Game} from '@pinnie/contract/games';
-import {listTeamIds} from '@pinnie/contract/outcomes';
+import {canTakeResult, hasResult, listTeamIds} from '@pinnie/contract/outcomes';
 import type {BadgeProps} from '../Badge';
 
 const STATUS_BADGES = {
@@ -18,4 +18,15 @@ export function getStatusBadge(game: Game, now: number): Required<BadgeProps> | 
     return {label: 'Awaiting score', tone: 'warning'};
   }
   return game.movedAt ? {label: 'Moved', tone: 'warning'} : null;
+}
+
+export function getScoreActionLabel(game: Game): string {
+  if (hasResult(game)) {
+    return 'Correct result';
+  }
+  return game.status === 'live' ? 'Update score' : 'Enter score';
+}
+
+export function canTakeStats(game: Game): boolean {
+  return canTakeResult(game) && game.status !== 'forfeit';
 }

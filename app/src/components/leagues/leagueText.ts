@@ -37,3 +37,7 @@ export function describeRegistrationWindow({
     ? `Registration closed ${formatShortDay(regCloses)}`
     : 'Registration closed';
 }
+
+export function describeTeamCount({teamCount, maxTeams}: League): string {
+  return `${teamCount} of ${maxTeams} teams`;
+}

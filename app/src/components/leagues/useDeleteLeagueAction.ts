@@ -6,15 +6,20 @@ import {useConfirmedSave} from '../forms/useConfirmedSave';
 import type {MenuAction} from '../overlays/menu';
 import {showSuccessToast} from '../overlays/toasts';
 
-/** Returns null for a league that has approved teams. */
-export function useDeleteLeagueAction({id, name, type, teamCount}: League): MenuAction | null {
+const LEAGUE_EFFECT = 'Its settings, announcements, messages and free-agent posts are deleted too.';
+const PLAYOFFS_EFFECT =
+  'Its bracket, announcements and messages are deleted too, and its teams are notified.';
+
+/** Returns null for a league that has approved teams, unless it is unfinished playoffs. */
+export function useDeleteLeagueAction(league: League): MenuAction | null {
+  const {id, name, type, status, teamCount} = league;
+  const isPlayoffs = league.parentLeagueId !== null;
   const navigation = useNavigation();
   const [deleteLeague] = useDeleteLeagueMutation();
   const [confirmDeletion] = useConfirmedSave(
     {
       title: `Delete ${name}?`,
-      message:
-        "Its settings, announcements, messages and free-agent posts are deleted too. This can't be undone.",
+      message: `${isPlayoffs ? PLAYOFFS_EFFECT : LEAGUE_EFFECT} This can't be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     },
@@ -27,11 +32,11 @@ export function useDeleteLeagueAction({id, name, type, teamCount}: League): Menu
     },
   );
 
-  if (teamCount > 0) {
+  if (isPlayoffs ? status === 'completed' : teamCount > 0) {
     return null;
   }
   return {
-    label: `Delete ${type}`,
+    label: `Delete ${isPlayoffs ? 'playoffs' : type}`,
     icon: deleteOutline,
     writes: true,
     isDestructive: true,

@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import {useGetFirstRoundQuery} from '../../repositories/seeding';
 import {Badge} from '../Badge';
 import {Card} from '../Card';
-import {Crest} from '../Crest';
 import {Column, Row} from '../Flex';
+import {TeamLine} from '../games/TeamLine';
 import {QueryView} from '../screen/QueryView';
 import {Section} from '../Section';
 import {Text} from '../Text';
@@ -21,10 +21,7 @@ export function FirstRoundPreview({teams}: {teams: SeededTeam[]}) {
           <Text variant="captionStrong" color="muted" style={styles.seed}>
             {seed}
           </Text>
-          <Crest teamId={team.teamId} name={team.teamName} size={24} />
-          <Text variant="bodyStrong" grow>
-            {team.teamName}
-          </Text>
+          <TeamLine grow teamId={team.teamId} name={team.teamName} />
         </Row>
       )
     );

@@ -46,7 +46,7 @@ export const SeedRow = memo(function SeedRow({
       caption={caption}
       leading={
         <ChoiceSheet
-          label={`Move ${teamName} to`}
+          label={`Seed for ${teamName}`}
           choices={range(1, seedCount + 1).map(value => ({value, label: `Seed ${value}`}))}
           value={seed}
           onChange={moveTeam}

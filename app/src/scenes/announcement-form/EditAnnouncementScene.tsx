@@ -10,10 +10,9 @@ import {
 import {AnnouncementForm} from './AnnouncementForm';
 
 export default function EditAnnouncementScene({
-  route: {
-    params: {announcementId},
-  },
+  route: {params},
 }: StaticScreenProps<{announcementId: string}>) {
+  const {announcementId} = params;
   const navigation = useNavigation();
   const query = useGetAnnouncementQuery(announcementId, {refetchOnMountOrArgChange: true});
   const [updateAnnouncement] = useUpdateAnnouncementMutation();

@@ -8,10 +8,9 @@ import {useGetLeagueQuery} from '../../repositories/leagues';
 import {AnnouncementForm} from './AnnouncementForm';
 
 export default function PostAnnouncementScene({
-  route: {
-    params: {leagueId},
-  },
+  route: {params},
 }: StaticScreenProps<{leagueId: string}>) {
+  const {leagueId} = params;
   const navigation = useNavigation();
   const query = useGetLeagueQuery(leagueId);
   const [postAnnouncement] = usePostAnnouncementMutation();

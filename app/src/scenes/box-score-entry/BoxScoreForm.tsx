@@ -2,19 +2,14 @@ import {updateBoxScoreSchema, type BoxScore} from '@pinnie/contract/boxScores';
 import type {Game} from '@pinnie/contract/games';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Avatar} from '../../components/Avatar';
 import {ListCard} from '../../components/Card';
-import {Column, Row} from '../../components/Flex';
 import {Form} from '../../components/forms/Form';
-import {NumberInput} from '../../components/forms/NumberInput';
 import {useForm} from '../../components/forms/useForm';
 import {SideSwitch} from '../../components/games/SideSwitch';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {Text} from '../../components/Text';
 import {useUpdateBoxScoreMutation} from '../../repositories/results';
-import {FONTS} from '../../styles/typography';
-import {capitalizeFirst} from '../../utils/text';
+import {PlayerStatsRow} from './PlayerStatsRow';
 
 export function BoxScoreForm({game, boxScore}: {game: Game; boxScore: BoxScore}) {
   const navigation = useNavigation();
@@ -51,37 +46,14 @@ export function BoxScoreForm({game, boxScore}: {game: Game; boxScore: BoxScore})
       <SideSwitch game={game} teamId={teamId} onChange={setTeamId} />
       <ListCard>
         {players.map(
-          ({userId, displayName, photoUrl, ...player}, playerIndex) =>
+          (player, index) =>
             player.teamId === teamId && (
-              <Row key={userId} gap={8} justify="flex-end" wrap style={styles.row}>
-                <Row gap={8} style={styles.player}>
-                  <Avatar userId={userId} name={displayName ?? ''} photoUrl={photoUrl} size={32} />
-                  <Text variant="bodyStrong" grow>
-                    {displayName}
-                  </Text>
-                </Row>
-                <Row gap={8} justify="flex-end" wrap style={styles.inputs}>
-                  {statKeys.map((key, keyIndex) => {
-                    const lineIndex = playerIndex * statKeys.length + keyIndex;
-                    return (
-                      <Column key={key} gap={2} align="center">
-                        <Text variant="small" color="muted">
-                          {capitalizeFirst(key)}
-                        </Text>
-                        <NumberInput
-                          aria-label={`${displayName} ${key}`}
-                          value={form.values.lines[lineIndex]?.value ?? null}
-                          onChange={value =>
-                            form.setFieldValue(`lines[${lineIndex}].value`, value, false)
-                          }
-                          boxStyle={styles.inputBox}
-                          style={styles.input}
-                        />
-                      </Column>
-                    );
-                  })}
-                </Row>
-              </Row>
+              <PlayerStatsRow
+                key={player.userId}
+                player={player}
+                statKeys={statKeys}
+                firstLineIndex={index * statKeys.length}
+              />
             ),
         )}
       </ListCard>
@@ -91,11 +63,3 @@ export function BoxScoreForm({game, boxScore}: {game: Game; boxScore: BoxScore})
     </Form>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingVertical: 8},
-  player: {flexGrow: 1, flexBasis: 120},
-  inputs: {flexShrink: 1},
-  inputBox: {width: 52, minHeight: 44, paddingHorizontal: 0},
-  input: {paddingVertical: 0, fontFamily: FONTS.numeral, fontSize: 22, textAlign: 'center'},
-});

@@ -27,7 +27,7 @@ function CancelGameForm({game}: {game: Game}) {
   return (
     <Form form={form} submitLabel="Cancel game" isDestructive>
       <GameCard game={game} showsDay destination={null} />
-      <TextField name="reason" label="Reason" hint="Optional" />
+      <TextField name="reason" label="Reason (optional)" />
       <Notice message="Both teams are notified. The game waits in Make-ups until you give it a new time." />
     </Form>
   );

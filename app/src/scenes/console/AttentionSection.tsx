@@ -52,7 +52,7 @@ function useTaskRows({leagues, unscoredGameCount, makeupCount}: AdminTasks) {
       key: 'makeups',
       icon: calendarRefreshOutline,
       title: `${formatCount(makeupCount, 'make-up')} to schedule`,
-      caption: 'Cancelled, with no new time yet',
+      caption: 'Cancelled games',
       onPress: () => navigation.navigate('Makeups'),
     },
     ...emptiedTeamRows,

@@ -4,18 +4,19 @@ import type {League} from '@pinnie/contract/leagues';
 import {normalizeName} from '@pinnie/contract/names';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {FilterChip} from '../../components/FilterChip';
-import {Column, Row} from '../../components/Flex';
+import {Column} from '../../components/Flex';
 import {GroupHeading} from '../../components/GroupHeading';
-import {getLeagueBadge, LEAGUE_TYPE_LABELS} from '../../components/leagues/leagueText';
+import {LeagueHeading} from '../../components/leagues/LeagueHeading';
+import {
+  describeTeamCount,
+  getLeagueBadge,
+  LEAGUE_TYPE_LABELS,
+} from '../../components/leagues/leagueText';
 import {ListBody} from '../../components/screen/Body';
 import {EmptyState} from '../../components/screen/EmptyState';
 import {Section} from '../../components/Section';
-import {SportTile} from '../../components/SportTile';
-import {Text} from '../../components/Text';
 import type {AdminTasks} from '../../repositories/adminTasks';
 import {joinCaption} from '../../utils/text';
 import {filterLeagues, NO_FILTERS} from '../leagues/leagueFilters';
@@ -35,23 +36,10 @@ function LeagueRow({league}: {league: League}) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('ManageLeague', {leagueId: league.id})}>
-      <Row gap={12}>
-        <SportTile icon={league.sportIcon} />
-        <Column grow gap={2}>
-          <Row wrap gap={4} justify="space-between">
-            <Text variant="bodyStrong" style={styles.name}>
-              {league.name}
-            </Text>
-            <Badge {...getLeagueBadge(league)} />
-          </Row>
-          <Text variant="caption" color="muted">
-            {joinCaption(
-              LEAGUE_TYPE_LABELS[league.type],
-              `${league.teamCount} of ${league.maxTeams} teams`,
-            )}
-          </Text>
-        </Column>
-      </Row>
+      <LeagueHeading
+        league={league}
+        caption={joinCaption(LEAGUE_TYPE_LABELS[league.type], describeTeamCount(league))}
+      />
     </Card>
   );
 }
@@ -122,5 +110,3 @@ export function ConsoleList({leagues, tasks, search}: ConsoleListProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({name: {flexShrink: 1}});

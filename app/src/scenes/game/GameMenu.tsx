@@ -1,56 +1,44 @@
+import calendarRemoveOutline from '@iconify-icons/mdi/calendar-remove-outline';
 import chartBoxOutline from '@iconify-icons/mdi/chart-box-outline';
 import flagOutline from '@iconify-icons/mdi/flag-outline';
-import restore from '@iconify-icons/mdi/restore';
 import type {Game} from '@pinnie/contract/games';
-import {canTakeResult, describeOutcome, hasBegun, hasResult} from '@pinnie/contract/outcomes';
+import {canTakeResult} from '@pinnie/contract/outcomes';
 import {useNavigation} from '@react-navigation/native';
 import {compact} from 'es-toolkit/array/compact';
-import {useSave} from '../../components/forms/useSave';
-import {useRecordResult} from '../../components/games/useRecordResult';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {canTakeStats} from '../../components/games/gameStatus';
 import {MenuButton} from '../../components/overlays/MenuButton';
-import {useSchedulingActions} from './useSchedulingActions';
+import {useMoveAction} from './useMoveAction';
+import {useReopenAction} from './useReopenAction';
 
 export function GameMenu({game}: {game: Game}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const [recordResult] = useSave(useRecordResult(game.id));
-  const schedulingActions = useSchedulingActions(game);
+  const moveAction = useMoveAction(game);
+  const reopenAction = useReopenAction(game);
   const gameId = game.id;
 
-  async function reopenGame() {
-    const isConfirmed = await confirm({
-      title: 'Reopen this game?',
-      message: `This removes the score (${describeOutcome(game)})${hasResult(game) ? ' and tells both teams' : ''}.`,
-      confirmLabel: 'Reopen game',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await recordResult({action: 'reopen', version: game.version});
-    }
-  }
-
-  const isPlayable = canTakeResult(game) && game.status !== 'forfeit';
-  const resultActions = compact([
-    isPlayable && {
+  const actions = compact([
+    canTakeStats(game) && {
       label: 'Enter player stats',
       icon: chartBoxOutline,
       writes: true,
       onPress: () => navigation.navigate('BoxScoreEntry', {gameId}),
     },
-    isPlayable && {
-      label: 'Mark a forfeit',
-      icon: flagOutline,
-      writes: true,
-      onPress: () => navigation.navigate('ScoreEntry', {gameId, mode: 'forfeit'}),
-    },
-    hasBegun(game) && {
-      label: 'Reopen game',
-      icon: restore,
+    canTakeResult(game) &&
+      game.status !== 'forfeit' && {
+        label: 'Mark a forfeit',
+        icon: flagOutline,
+        writes: true,
+        onPress: () => navigation.navigate('ScoreEntry', {gameId, mode: 'forfeit'}),
+      },
+    moveAction,
+    reopenAction,
+    game.status === 'scheduled' && {
+      label: 'Cancel game',
+      icon: calendarRemoveOutline,
       writes: true,
       isDestructive: true,
-      onPress: reopenGame,
+      onPress: () => navigation.navigate('CancelGame', {gameId}),
     },
   ]);
-  return <MenuButton title="Manage game" actions={[...resultActions, ...schedulingActions]} />;
+  return <MenuButton title="Manage game" actions={actions} />;
 }

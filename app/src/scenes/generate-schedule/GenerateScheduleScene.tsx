@@ -5,7 +5,9 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {Form} from '../../components/forms/Form';
 import {useForm} from '../../components/forms/useForm';
+import {PendingTeamsNotice} from '../../components/scheduling/PendingTeamsNotice';
 import {TooFewTeamsState} from '../../components/scheduling/TooFewTeamsState';
+import {useSchoolClock} from '../../components/scheduling/useSchoolClock';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {useGetLeagueQuery} from '../../repositories/leagues';
@@ -17,11 +19,12 @@ import {PlanPreview} from './PlanPreview';
 
 /** The plan's form, then its preview. The form's values outlive the preview, for another attempt. */
 function PlanSteps({league}: {league: League}) {
+  const getSchoolTime = useSchoolClock();
   const [loadPreview, {data: preview}] = useLazyPreviewScheduleQuery();
   const [previewedRequest, setPreviewedRequest] = useState<ScheduleRequest | null>(null);
   const form = useForm({
     schema: roundRobinSchema,
-    initialValues: getInitialPlan(league),
+    initialValues: getInitialPlan(league, getSchoolTime()),
     async onSubmit(plan) {
       const request = {leagueId: league.id, leagueType: league.type, plan};
       await loadPreview(request).unwrap();
@@ -37,6 +40,7 @@ function PlanSteps({league}: {league: League}) {
     />
   ) : (
     <Form form={form} submitLabel="Preview schedule">
+      <PendingTeamsNotice leagueId={league.id} />
       <PlanFields leagueType={league.type} />
     </Form>
   );

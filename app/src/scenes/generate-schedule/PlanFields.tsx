@@ -2,7 +2,7 @@ import calendarOutline from '@iconify-icons/mdi/calendar-outline';
 import mapMarkerOutline from '@iconify-icons/mdi/map-marker-outline';
 import whistleOutline from '@iconify-icons/mdi/whistle-outline';
 import type {LeagueType} from '@pinnie/contract/leagues';
-import {SCHEDULE_LIMITS} from '@pinnie/contract/scheduling';
+import {LIMITS} from '@pinnie/contract/limits';
 import {compact} from 'es-toolkit/array/compact';
 import {xor} from 'es-toolkit/array/xor';
 import {useFormikContext} from 'formik';
@@ -15,9 +15,10 @@ import {SelectField} from '../../components/forms/SelectField';
 import {TextListField} from '../../components/forms/TextListField';
 import {useFormValue} from '../../components/forms/useFormValue';
 import {Notice} from '../../components/Notice';
+import {useSchoolClock} from '../../components/scheduling/useSchoolClock';
 import {VenueChips} from '../../components/scheduling/VenueChips';
 import {Section} from '../../components/Section';
-import {useCurrentUser} from '../../repositories/currentUser';
+import {useNow} from '../../utils/useNow';
 import type {PlanFormValues} from './planFormValues';
 import {WeekdaysField} from './WeekdaysField';
 
@@ -35,9 +36,10 @@ function getNextStartTime({times, gameMinutes}: PlanFormValues): string {
 }
 
 function StartTimesField() {
-  const {schoolTimeZone} = useCurrentUser();
+  const getSchoolTime = useSchoolClock();
+  const now = useNow();
   const {values} = useFormikContext<PlanFormValues>();
-  const isInSchoolZone = Intl.DateTimeFormat().resolvedOptions().timeZone === schoolTimeZone;
+  const isInSchoolZone = getSchoolTime(now).isSame(now, 'minute');
   return (
     <TextListField
       name="times"
@@ -46,7 +48,7 @@ function StartTimesField() {
       itemNoun="start time"
       pickerMode="time"
       blankItem={getNextStartTime(values)}
-      maxCount={SCHEDULE_LIMITS.startTimes}
+      maxCount={LIMITS.startTimesPerPlan}
     />
   );
 }
@@ -61,7 +63,7 @@ function VenuesField() {
         itemNoun="venue"
         autoCapitalize="words"
         blankItem=""
-        maxCount={SCHEDULE_LIMITS.venues}
+        maxCount={LIMITS.venuesPerPlan}
       />
       <VenueChips
         selectedVenues={venues}
@@ -96,7 +98,7 @@ export function PlanFields({leagueType}: {leagueType: LeagueType}) {
             itemNoun="day to skip"
             pickerMode="date"
             blankItem=""
-            maxCount={SCHEDULE_LIMITS.days}
+            maxCount={LIMITS.daysPerPlan}
           />
         </Column>
       </Section>

@@ -63,13 +63,6 @@ export function PlanPreview({request, preview, onEdit}: PlanPreviewProps) {
         }
       />
       <Footer>
-        <Button
-          label="Change the plan"
-          variant={isPublishable ? 'link' : 'primary'}
-          size={isPublishable ? 'small' : 'large'}
-          disabled={isPublishing}
-          onPress={onEdit}
-        />
         {isPublishable && (
           <Button
             writes
@@ -78,6 +71,14 @@ export function PlanPreview({request, preview, onEdit}: PlanPreviewProps) {
             onPress={publishSchedule}
           />
         )}
+        {/* This takes the position of the Preview button, so that a double tap cannot publish. */}
+        <Button
+          label="Change the plan"
+          variant={isPublishable ? 'link' : 'primary'}
+          size={isPublishable ? 'small' : 'large'}
+          disabled={isPublishing}
+          onPress={onEdit}
+        />
       </Footer>
     </>
   );

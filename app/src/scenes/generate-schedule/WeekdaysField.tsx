@@ -8,11 +8,13 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {MIN_TARGET_SIZE, RADIUS} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
+import {useIsNarrowWindow} from '../../styles/useIsNarrowWindow';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function WeekdaysField() {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const {value: weekdays, error, setValue} = useFormValue<number[]>('weekdays');
   return (
     <FieldFrame label="Play on" error={error}>
@@ -25,7 +27,7 @@ export function WeekdaysField() {
               role="checkbox"
               aria-checked={isSelected}
               onPress={() => setValue(xor(weekdays, [weekday]))}
-              style={styles.target}>
+              style={[styles.target, isNarrow && styles.narrowTarget]}>
               <View style={[styles.day, isSelected && styles.selected]}>
                 <Text
                   variant={isSelected ? 'captionStrong' : 'caption'}
@@ -44,6 +46,8 @@ export function WeekdaysField() {
 const useStyles = createThemedStyles(palette => ({
   row: {margin: -2},
   target: {minWidth: '14.28%', padding: 2},
+  // Seven targets of the minimum size do not fit one row of a narrow window.
+  narrowTarget: {minWidth: '25%'},
   day: {
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',

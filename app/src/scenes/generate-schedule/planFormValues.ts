@@ -1,5 +1,5 @@
 import type {League} from '@pinnie/contract/leagues';
-import moment from 'moment';
+import type {Moment} from 'moment';
 import {getLocalDay} from '../../utils/time';
 
 export interface PlanFormValues {
@@ -15,9 +15,9 @@ export interface PlanFormValues {
   roundCount: number | null;
 }
 
-export function getInitialPlan({gameMinutes}: League): PlanFormValues {
+export function getInitialPlan({gameMinutes}: League, schoolTime: Moment): PlanFormValues {
   return {
-    firstDay: getLocalDay(moment().add(1, 'day')),
+    firstDay: getLocalDay(schoolTime.clone().add(1, 'day')),
     lastDay: '',
     weekdays: [],
     skipDays: [],

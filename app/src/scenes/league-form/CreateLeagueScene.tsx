@@ -1,6 +1,7 @@
 import type {CreateLeagueRequest, League} from '@pinnie/contract/leagues';
 import {StackActions, useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {showSuccessToast} from '../../components/overlays/toasts';
+import {useSchoolClock} from '../../components/scheduling/useSchoolClock';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {useCreateLeagueMutation, useGetLeagueQuery} from '../../repositories/leagues';
@@ -10,6 +11,7 @@ import {getNewLeagueValues} from './leagueFormValues';
 
 function NewLeagueForm({source}: {source?: League}) {
   const navigation = useNavigation();
+  const getSchoolTime = useSchoolClock();
   const [createLeague] = useCreateLeagueMutation();
 
   async function saveLeague(request: CreateLeagueRequest) {
@@ -24,7 +26,7 @@ function NewLeagueForm({source}: {source?: League}) {
         <LeagueForm
           isNew
           sports={sports}
-          initialValues={getNewLeagueValues(source)}
+          initialValues={getNewLeagueValues(source, getSchoolTime())}
           onSubmit={saveLeague}
         />
       )}

@@ -8,7 +8,7 @@ import {
 import {omitBy} from 'es-toolkit/object/omitBy';
 import {pick} from 'es-toolkit/object/pick';
 import {isEqual} from 'es-toolkit/predicate/isEqual';
-import moment from 'moment';
+import type {Moment} from 'moment';
 import {getLocalDay} from '../../utils/time';
 
 const DEFAULT_REGISTRATION_DAYS = 14;
@@ -33,12 +33,15 @@ export function getStoredValues(league: League): CreateLeagueRequest {
 }
 
 /** The values of a new league: the defaults or, with `source`, that league's settings. */
-export function getNewLeagueValues(source: League | undefined): CreateLeagueRequest {
-  const regCloses = getLocalDay(moment().add(DEFAULT_REGISTRATION_DAYS, 'days'));
+export function getNewLeagueValues(
+  source: League | undefined,
+  schoolTime: Moment,
+): CreateLeagueRequest {
+  const regCloses = getLocalDay(schoolTime.clone().add(DEFAULT_REGISTRATION_DAYS, 'days'));
   const period = {
     status: 'registration',
     season: getDefaultSeason(regCloses),
-    regOpens: getLocalDay(),
+    regOpens: getLocalDay(schoolTime),
     regCloses,
   } as const;
   if (source) {

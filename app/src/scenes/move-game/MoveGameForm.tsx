@@ -67,8 +67,8 @@ export function MoveGameForm({game}: {game: Game}) {
       {game.startsAt !== null && (
         <TextField
           name="reason"
-          label="Reason"
-          hint="Optional. Both teams see it in their notification."
+          label="Reason (optional)"
+          hint="Both teams see it in their notification."
         />
       )}
     </Form>

@@ -35,11 +35,7 @@ export function PostGameForm({leagueId, teams}: {leagueId: string; teams: Eligib
   return (
     <Form form={form} submitLabel="Post game">
       <SelectField name="homeTeamId" label="Home team" choices={choices} />
-      <SelectField
-        name="awayTeamId"
-        label="Away team"
-        choices={choices.filter(choice => choice.value !== form.values.homeTeamId)}
-      />
+      <SelectField name="awayTeamId" label="Away team" choices={choices} />
       <SlotFields />
     </Form>
   );

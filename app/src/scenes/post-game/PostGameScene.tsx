@@ -6,8 +6,8 @@ import {useGetLeagueQuery} from '../../repositories/leagues';
 import {useListEligibleTeamsQuery} from '../../repositories/scheduling';
 import {PostGameForm} from './PostGameForm';
 
-export default function PostGameScene({route}: StaticScreenProps<{leagueId: string}>) {
-  const {leagueId} = route.params;
+export default function PostGameScene({route: {params}}: StaticScreenProps<{leagueId: string}>) {
+  const {leagueId} = params;
   const {data: league} = useGetLeagueQuery(leagueId);
   return (
     <Screen kind="form" title="Post a game" subtitle={league?.name}>

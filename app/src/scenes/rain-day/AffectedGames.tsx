@@ -29,11 +29,11 @@ export function AffectedGames({games}: {games: Game[]}) {
       {games.some(game => game.startsAt !== null && Date.parse(game.startsAt) < now) && (
         <Notice
           tone="warning"
-          message="Some start times have passed. Enter the score of any game that was played, and it stays as it is."
+          message="Some start times have passed. If a game was played, tap it and enter its score first."
         />
       )}
       {games.slice(0, visibleCount).map(game => (
-        <GameCard key={game.id} game={game} showsLeague destination={null} />
+        <GameCard key={game.id} game={game} showsLeague />
       ))}
       {visibleCount < games.length && (
         <Button

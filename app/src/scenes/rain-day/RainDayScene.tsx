@@ -11,6 +11,7 @@ import {TextField} from '../../components/forms/TextField';
 import {useForm} from '../../components/forms/useForm';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {useClashOverride} from '../../components/scheduling/useClashOverride';
+import {useSchoolClock} from '../../components/scheduling/useSchoolClock';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {useListRainDayGamesQuery, useRainOutDayMutation} from '../../repositories/scheduling';
@@ -29,11 +30,12 @@ const ACTION_WORDING = {
 
 export default function RainDayScene() {
   const navigation = useNavigation();
+  const getSchoolTime = useSchoolClock();
   const [rainOutDay] = useRainOutDayMutation();
   const sendWithOverride = useClashOverride();
   const form = useForm<RainDayRequest, RainDayRequest>({
     schema: rainDaySchema,
-    initialValues: {day: getLocalDay(), action: 'cancel', newDay: '', reason: ''},
+    initialValues: {day: getLocalDay(getSchoolTime()), action: 'cancel', newDay: '', reason: ''},
     async onSubmit(request) {
       if (await sendWithOverride(allowClash => rainOutDay({...request, allowClash}).unwrap())) {
         showSuccessToast(ACTION_WORDING[request.action].successMessage);

@@ -39,7 +39,7 @@ export function RegistrationCard({entry, league}: {entry: RegisteredEntry; leagu
   const [updateRegistration] = useUpdateRegistrationMutation();
   const [approveTeam, isApproving] = useSave(async () => {
     await updateRegistration({registrationId, status: 'approved'}).unwrap();
-    showSuccessToast(`${teamName} approved`);
+    showSuccessToast(`Approved ${teamName}.`);
   });
   const withdrawTeam = () => confirmWithdrawal(registrationId, entry);
   const hasMembers = entry.roster.length > 0;

@@ -6,6 +6,7 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import {partition} from 'es-toolkit/array/partition';
 import {useState} from 'react';
 import {Column} from '../../components/Flex';
+import {describeTeamCount} from '../../components/leagues/leagueText';
 import {Notice} from '../../components/Notice';
 import {ListBody} from '../../components/screen/Body';
 import {EmptyState} from '../../components/screen/EmptyState';
@@ -94,7 +95,7 @@ export default function RegistrationsScene({
   return (
     <Screen
       title="Registrations"
-      subtitle={data && joinCaption(data.name, `${data.teamCount} of ${data.maxTeams} teams`)}>
+      subtitle={data && joinCaption(data.name, describeTeamCount(data))}>
       <QueryView query={leagueQuery}>
         {league => (
           <QueryView query={registrationsQuery} waitsForRefresh>

@@ -1,15 +1,15 @@
-import accessPoint from '@iconify-icons/mdi/access-point';
 import lightningBoltOutline from '@iconify-icons/mdi/lightning-bolt-outline';
 import type {Game} from '@pinnie/contract/games';
 import type {ResultRequest} from '@pinnie/contract/results';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {StyleSheet} from 'react-native';
-import {ListCard} from '../../components/Card';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Card, ListCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {getErrorMessage} from '../../networking/apiError';
 import {usePreviewResultQuery} from '../../repositories/results';
+import {usePalette} from '../../styles/theme';
 import {useDebouncedValue} from '../../utils/useDebouncedValue';
 import {describePreview} from './describePreview';
 
@@ -20,39 +20,42 @@ interface PreviewSectionProps {
 }
 
 export function PreviewSection({game, request}: PreviewSectionProps) {
-  const settledRequest = useDebouncedValue(request);
-  const {data: preview, error} = usePreviewResultQuery(
-    settledRequest ? {...settledRequest, gameId: game.id, leagueId: game.leagueId} : skipToken,
+  const palette = usePalette();
+  const debouncedRequest = useDebouncedValue(request);
+  const {
+    data: preview,
+    error,
+    isFetching,
+  } = usePreviewResultQuery(
+    debouncedRequest ? {...debouncedRequest, gameId: game.id, leagueId: game.leagueId} : skipToken,
   );
-  const isLive = request?.action === 'score' && !request.final;
-
-  function renderLines() {
-    if (request && preview && !error) {
-      return describePreview(game, preview).map(line => <ListRow key={line.title} {...line} />);
-    }
-    const pendingMessage = error ? getErrorMessage(error) : 'Working it out…';
-    return (
-      <Text color="muted" style={styles.message}>
-        {request ? pendingMessage : 'Enter a result to see its effect before you save.'}
-      </Text>
-    );
-  }
+  // Until the response for `request` arrives, `preview` describes an earlier input.
+  const isOutdated = request !== null && (request !== debouncedRequest || isFetching);
+  const lines = request && preview && !error ? describePreview(game, request, preview) : null;
+  const pendingMessage = error && !isOutdated ? getErrorMessage(error) : 'Working it out…';
 
   return (
-    <Section title="What this changes" icon={lightningBoltOutline}>
-      <ListCard>
-        {isLive && (
-          <ListRow
-            icon={accessPoint}
-            iconColor="danger"
-            title="Everyone sees the running score"
-            caption="It doesn’t count until it is final"
-          />
-        )}
-        {renderLines()}
-      </ListCard>
+    <Section
+      title="What this changes"
+      icon={lightningBoltOutline}
+      action={isOutdated && <ActivityIndicator aria-label="Updating" color={palette.primary} />}>
+      {lines ? (
+        <View aria-hidden={isOutdated} style={isOutdated && styles.outdated}>
+          <ListCard>
+            {lines.map(line => (
+              <ListRow key={line.title} {...line} />
+            ))}
+          </ListCard>
+        </View>
+      ) : (
+        <Card>
+          <Text color="muted">
+            {request ? pendingMessage : 'Enter a result to see its effect before you save.'}
+          </Text>
+        </Card>
+      )}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({message: {paddingVertical: 12}});
+const styles = StyleSheet.create({outdated: {opacity: 0.3}});

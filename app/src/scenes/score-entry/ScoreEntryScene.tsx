@@ -1,11 +1,19 @@
-import {hasResult} from '@pinnie/contract/outcomes';
+import type {Game} from '@pinnie/contract/games';
 import type {StaticScreenProps} from '@react-navigation/native';
+import {getScoreActionLabel} from '../../components/games/gameStatus';
+import {PlayableGameGuard} from '../../components/games/PlayableGameGuard';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
 import {useGetGameQuery} from '../../repositories/games';
 import {joinCaption} from '../../utils/text';
-import {formatTime} from '../../utils/time';
+import {formatRelativeDay, formatTime} from '../../utils/time';
 import {ScoreForm} from './ScoreForm';
+import {getEntryMode} from './scoreFormValues';
+
+function describeGame({leagueName, startsAt, venue}: Game): string {
+  const start = startsAt && `${formatRelativeDay(startsAt)}, ${formatTime(startsAt)}`;
+  return joinCaption(leagueName, start, venue);
+}
 
 export default function ScoreEntryScene({
   route: {params},
@@ -15,18 +23,16 @@ export default function ScoreEntryScene({
   return (
     <Screen
       kind="form"
-      title={data && hasResult(data) ? 'Correct result' : 'Enter score'}
-      subtitle={
-        data && joinCaption(data.leagueName, data.venue, data.startsAt && formatTime(data.startsAt))
-      }>
+      title={data ? getScoreActionLabel(data) : 'Score'}
+      subtitle={data && describeGame(data)}>
       <QueryView query={query} waitsForRefresh>
         {game => (
-          <ScoreForm
-            game={game}
-            initialMode={
-              params.mode === 'forfeit' || game.status === 'forfeit' ? 'forfeit' : 'final'
-            }
-          />
+          <PlayableGameGuard game={game}>
+            <ScoreForm
+              game={game}
+              initialMode={params.mode === 'forfeit' ? 'forfeit' : getEntryMode(game)}
+            />
+          </PlayableGameGuard>
         )}
       </QueryView>
     </Screen>

@@ -1,23 +1,29 @@
 import chartBoxOutline from '@iconify-icons/mdi/chart-box-outline';
 import type {Game} from '@pinnie/contract/games';
 import {hasResult} from '@pinnie/contract/outcomes';
-import {forfeitSchema, scoreSchema, TOURNAMENT_TIE_MESSAGE} from '@pinnie/contract/results';
+import {forfeitSchema, scoreSchema} from '@pinnie/contract/results';
 import {useNavigation} from '@react-navigation/native';
-import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {useMemo, useState} from 'react';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {ListCard} from '../../components/Card';
 import {Form} from '../../components/forms/Form';
 import {useForm} from '../../components/forms/useForm';
+import {canTakeStats} from '../../components/games/gameStatus';
 import {useRecordResult} from '../../components/games/useRecordResult';
 import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {listGameSides} from '../../utils/gameSides';
 import {ForfeitPicker} from './ForfeitPicker';
 import {PreviewSection} from './PreviewSection';
-import {buildResultRequest, type EntryMode, type ScoreFormValues} from './resultRequest';
-import {ScoreStepper} from './ScoreStepper';
+import {SaveStatus} from './SaveStatus';
+import {ScoreFields} from './ScoreFields';
+import {
+  buildResultRequest,
+  getStoredValues,
+  matchesStoredValues,
+  type EntryMode,
+  type ScoreFormValues,
+} from './scoreFormValues';
 
 const MODE_CHOICES = [
   {value: 'live', label: 'Live'},
@@ -31,68 +37,88 @@ const MODE_NOUNS: Record<EntryMode, string> = {
   forfeit: 'forfeit',
 };
 
-function getFormValues({homeScore, awayScore, forfeitTeamIds}: Game): ScoreFormValues {
-  return {homeScore, awayScore, teamIds: forfeitTeamIds};
-}
-
 export function ScoreForm({game, initialMode}: {game: Game; initialMode: EntryMode}) {
   const navigation = useNavigation();
-  const recordResult = useRecordResult(game.id);
   const [mode, setMode] = useState(initialMode);
-  // `game` follows other admins' saves. The form names the version that this admin last saw.
+  // `game` follows other admins' saves. The form names the version that this admin started from.
   const [baseGame, setBaseGame] = useState(game);
+  const recordResult = useRecordResult(baseGame);
 
   const form = useForm<ScoreFormValues, unknown>({
     schema: mode === 'forfeit' ? forfeitSchema : scoreSchema,
-    initialValues: getFormValues(game),
+    initialValues: getStoredValues(game),
     onSubmit: saveResult,
   });
-  const request = useMemo(() => buildResultRequest(mode, form.values), [mode, form.values]);
+  const {values} = form;
+  const request = useMemo(() => buildResultRequest(mode, values), [mode, values]);
+  const isDirty = !matchesStoredValues(values, baseGame);
+  // The socket can report this form's own save before the response arrives.
+  const newerGame = game.version > baseGame.version && !form.isSubmitting ? game : null;
+  const isUnchanged = !isDirty && mode === baseGame.status && game.version <= baseGame.version;
   const isTournamentTie =
     game.bracketLabel !== null &&
     mode === 'final' &&
     request !== null &&
-    form.values.homeScore === form.values.awayScore;
+    values.homeScore === values.awayScore;
+
+  function changeMode(nextMode: EntryMode) {
+    Keyboard.dismiss();
+    setMode(nextMode);
+    const liveValues = {
+      ...values,
+      homeScore: values.homeScore ?? 0,
+      awayScore: values.awayScore ?? 0,
+    };
+    // Resetting clears the errors of the previous mode.
+    form.resetForm({
+      values: nextMode === 'live' ? liveValues : values,
+      isSubmitting: form.isSubmitting,
+    });
+  }
+
+  function handleSaved(savedGame: Game) {
+    const message = `Saved the ${MODE_NOUNS[mode]}.`;
+    setBaseGame(savedGame);
+    if (mode === 'live') {
+      // The form stays open for the next point, and a toast could cover the steppers.
+      AccessibilityInfo.announceForAccessibility(message);
+    } else {
+      showSuccessToast(message);
+      navigation.goBack();
+    }
+  }
 
   async function saveResult(): Promise<void> {
     const outcome = request && (await recordResult({...request, version: baseGame.version}));
     if (outcome?.kind === 'saved') {
-      showSuccessToast(`Saved the ${MODE_NOUNS[mode]}.`);
-      setBaseGame(outcome.game);
-    }
-    // A live score stays open for the next point.
-    if (outcome?.kind === 'keptStored' || (outcome?.kind === 'saved' && mode !== 'live')) {
+      handleSaved(outcome.game);
+    } else if (outcome?.kind === 'keptStored') {
       navigation.goBack();
     }
   }
 
   return (
     <Form
-      form={{...form, dirty: !isEqual(form.values, getFormValues(baseGame))}}
+      form={{...form, dirty: isDirty}}
       submitLabel={hasResult(baseGame) ? 'Save correction' : `Save ${MODE_NOUNS[mode]}`}
-      isSubmitDisabled={isTournamentTie}
-      footerContent={isTournamentTie && <Notice tone="warning" message={TOURNAMENT_TIE_MESSAGE} />}>
+      isSubmitDisabled={isTournamentTie || isUnchanged}
+      footerContent={
+        <SaveStatus
+          baseGame={baseGame}
+          newerGame={newerGame}
+          isTournamentTie={isTournamentTie}
+          isUnchanged={isUnchanged}
+        />
+      }>
       <SegmentedControl
         label="Kind of result"
         choices={MODE_CHOICES}
         value={mode}
-        onChange={setMode}
+        onChange={changeMode}
       />
-      {mode === 'forfeit' ? (
-        <ForfeitPicker game={baseGame} />
-      ) : (
-        <ListCard>
-          {listGameSides(baseGame).map(side => (
-            <ScoreStepper
-              key={side.side}
-              {...side}
-              autoFocus={side.side === 'home' && side.score === null}
-            />
-          ))}
-        </ListCard>
-      )}
+      {mode === 'forfeit' ? <ForfeitPicker game={game} /> : <ScoreFields game={game} />}
       <PreviewSection game={game} request={isTournamentTie ? null : request} />
-      {mode !== 'forfeit' && game.status !== 'forfeit' && (
+      {mode !== 'forfeit' && canTakeStats(game) && (
         <ListCard>
           <ListRow
             writes

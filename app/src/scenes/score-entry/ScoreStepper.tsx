@@ -6,15 +6,22 @@ import {StyleSheet} from 'react-native';
 import {Crest} from '../../components/Crest';
 import {Column, Row} from '../../components/Flex';
 import {FieldError} from '../../components/forms/FieldFrame';
-import {NumberInput} from '../../components/forms/NumberInput';
+import {NumberInput, type NumberInputProps} from '../../components/forms/NumberInput';
 import {useFormValue} from '../../components/forms/useFormValue';
+import {TeamLine} from '../../components/games/TeamLine';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {FONTS} from '../../styles/typography';
+import {useIsNarrowWindow} from '../../styles/useIsNarrowWindow';
 import type {GameSide} from '../../utils/gameSides';
 import {capitalizeFirst} from '../../utils/text';
 
-export function ScoreStepper({side, teamId, name, autoFocus}: GameSide & {autoFocus: boolean}) {
+interface ScoreStepperProps extends Omit<NumberInputProps, 'value' | 'onChange'> {
+  gameSide: GameSide;
+}
+
+export function ScoreStepper({gameSide: {side, teamId, name}, ...inputProps}: ScoreStepperProps) {
+  const isNarrow = useIsNarrowWindow();
   const {value, error, setValue} = useFormValue<number | null>(`${side}Score`);
 
   /** From blank, plus gives 1 and minus gives 0. */
@@ -23,18 +30,28 @@ export function ScoreStepper({side, teamId, name, autoFocus}: GameSide & {autoFo
     setValue(Math.min(LIMITS.score, Math.max(0, (value ?? 0) + step)));
   }
 
+  const sideLabel = (
+    <Text variant="caption" color="muted">
+      {capitalizeFirst(side)}
+    </Text>
+  );
   return (
-    <Column gap={4} style={styles.container}>
-      <Row gap={8} justify="center" wrap>
-        <Row gap={8} style={styles.team}>
-          <Crest teamId={teamId} name={name} />
-          <Column grow>
+    <Column gap={8} style={styles.container}>
+      {isNarrow && (
+        <TeamLine teamId={teamId} name={name}>
+          {sideLabel}
+        </TeamLine>
+      )}
+      <Row gap={8} justify="center">
+        {!isNarrow && (
+          <Column grow gap={4}>
+            <Row gap={8}>
+              <Crest teamId={teamId} name={name} size={32} />
+              {sideLabel}
+            </Row>
             <Text variant="bodyStrong">{name}</Text>
-            <Text variant="caption" color="muted">
-              {capitalizeFirst(side)}
-            </Text>
           </Column>
-        </Row>
+        )}
         <Row gap={6}>
           <IconButton
             icon={minus}
@@ -48,10 +65,10 @@ export function ScoreStepper({side, teamId, name, autoFocus}: GameSide & {autoFo
             value={value}
             onChange={setValue}
             isInvalid={Boolean(error)}
-            autoFocus={autoFocus}
             allowFontScaling={false}
             boxStyle={styles.inputBox}
             style={styles.input}
+            {...inputProps}
           />
           <IconButton
             icon={plus}
@@ -69,7 +86,6 @@ export function ScoreStepper({side, teamId, name, autoFocus}: GameSide & {autoFo
 
 const styles = StyleSheet.create({
   container: {paddingVertical: 12},
-  team: {flexGrow: 1, flexBasis: 130},
   stepButton: {width: 48, height: 48},
   inputBox: {width: 76, height: 76, paddingHorizontal: 0},
   input: {paddingVertical: 0, fontFamily: FONTS.numeral, fontSize: 46, textAlign: 'center'},

@@ -1,3 +1,4 @@
+import accessPoint from '@iconify-icons/mdi/access-point';
 import arrowDownBold from '@iconify-icons/mdi/arrow-down-bold';
 import arrowUpBold from '@iconify-icons/mdi/arrow-up-bold';
 import bellOffOutline from '@iconify-icons/mdi/bell-off-outline';
@@ -14,7 +15,7 @@ import {
   getTeamName,
   listTeamIds,
 } from '@pinnie/contract/outcomes';
-import type {RankChange, ResultPreview} from '@pinnie/contract/results';
+import type {RankChange, ResultPreview, ResultRequest} from '@pinnie/contract/results';
 import {formatCount} from '@pinnie/contract/wording';
 import {partition} from 'es-toolkit/array/partition';
 import type {IconSource} from '../../components/Icon';
@@ -29,6 +30,13 @@ interface PreviewLine {
   title: string;
   caption: string | null;
 }
+
+const LIVE_SCORE_LINE: PreviewLine = {
+  icon: accessPoint,
+  iconColor: 'danger',
+  title: 'Everyone sees the running score',
+  caption: "It doesn't count until it is final",
+};
 
 function describeRankChange(change: RankChange): PreviewLine {
   const {teamName, rank, previousRank} = change;
@@ -119,8 +127,14 @@ function describeNotification({notifiedCount, notificationText}: ResultPreview):
     : {icon: bellOffOutline, iconColor: 'muted', title: 'Nobody will be notified', caption: null};
 }
 
-export function describePreview(game: Game, preview: ResultPreview): PreviewLine[] {
+export function describePreview(
+  game: Game,
+  request: ResultRequest,
+  preview: ResultPreview,
+): PreviewLine[] {
+  const isLive = request.action === 'score' && !request.final;
   return [
+    ...(isLive ? [LIVE_SCORE_LINE] : []),
     ...describeStandings(game, preview),
     ...describeBracket(game, preview),
     ...preview.resetGames.map(describeReset),

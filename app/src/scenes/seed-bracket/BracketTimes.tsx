@@ -41,6 +41,13 @@ export function BracketTimes({leagueId, games, onReseed}: BracketTimesProps) {
         )}
       />
       <Footer>
+        {!games.every(hasBegun) && (
+          <Button
+            writes
+            label="Set all times and venues"
+            onPress={() => navigation.navigate('GenerateSchedule', {leagueId})}
+          />
+        )}
         <Button
           label="See the bracket"
           variant="link"
@@ -49,13 +56,6 @@ export function BracketTimes({leagueId, games, onReseed}: BracketTimesProps) {
             navigation.dispatch(StackActions.popTo('League', {leagueId, tab: 'bracket'}))
           }
         />
-        {!games.every(hasBegun) && (
-          <Button
-            writes
-            label="Set all times and venues"
-            onPress={() => navigation.navigate('GenerateSchedule', {leagueId})}
-          />
-        )}
       </Footer>
     </>
   );

@@ -11,6 +11,7 @@ import {Form} from '../../components/forms/Form';
 import {useForm} from '../../components/forms/useForm';
 import {useConfirm} from '../../components/overlays/ConfirmProvider';
 import {showSuccessToast} from '../../components/overlays/toasts';
+import {PendingTeamsNotice} from '../../components/scheduling/PendingTeamsNotice';
 import {SeedingField} from '../../components/scheduling/SeedingField';
 import {useSeedBracketMutation} from '../../repositories/seeding';
 
@@ -61,6 +62,7 @@ export function SeedBracketForm({leagueId, bracket, teams, onSeeded}: SeedBracke
 
   return (
     <Form form={form} submitLabel="Publish bracket">
+      <PendingTeamsNotice leagueId={leagueId} />
       <SeedingField
         teams={teams}
         action={

@@ -10,8 +10,8 @@ import {BracketTimes} from './BracketTimes';
 import {SeedBracketForm} from './SeedBracketForm';
 
 /** Seeds a tournament and, once it is seeded, leads to the times and venues of its games. */
-export default function SeedBracketScene({route}: StaticScreenProps<{leagueId: string}>) {
-  const {leagueId} = route.params;
+export default function SeedBracketScene({route: {params}}: StaticScreenProps<{leagueId: string}>) {
+  const {leagueId} = params;
   const {data: league} = useGetLeagueQuery(leagueId);
   const bracketQuery = useGetBracketQuery(leagueId);
   const teamsQuery = useListEligibleTeamsQuery(leagueId);

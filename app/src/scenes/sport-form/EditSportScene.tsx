@@ -36,11 +36,8 @@ function DeleteSportButton({sport}: {sport: Sport}) {
   return <IconButton writes icon={deleteOutline} label="Delete sport" onPress={confirmDeletion} />;
 }
 
-export default function EditSportScene({
-  route: {
-    params: {sportId},
-  },
-}: StaticScreenProps<{sportId: string}>) {
+export default function EditSportScene({route: {params}}: StaticScreenProps<{sportId: string}>) {
+  const {sportId} = params;
   const query = useListSportsQuery(undefined, {refetchOnMountOrArgChange: true});
   const [updateSport] = useUpdateSportMutation();
   const sport = query.data?.find(({id}) => id === sportId);

@@ -16,7 +16,7 @@ import {capitalizeFirst} from '../../utils/text';
 export default function SportsScene() {
   const navigation = useNavigation();
   return (
-    <Screen title="Sports" subtitle="What your school plays, and the stats it tracks">
+    <Screen title="Sports" subtitle="Their icons and player stats">
       <QueryView query={useListSportsQuery()}>
         {sports => (
           <ListBody
