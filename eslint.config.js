@@ -4,6 +4,7 @@ import typescriptEslint from 'typescript-eslint';
 
 // A feature imports only from features listed before it, which rules out cycles between features.
 const SERVER_FEATURES = [
+  'utils',
   'db',
   'http',
   'realtime',
