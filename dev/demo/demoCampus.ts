@@ -1,6 +1,8 @@
+import type {SaveFreeAgentPostRequest} from '@pinnie/contract/freeAgents';
 import type {CreateLeagueRequest} from '@pinnie/contract/leagues';
 import {updateUser} from '@pinnie/server/src/accounts/profile';
 import type {Database} from '@pinnie/server/src/db/database';
+import {saveFreeAgentPost} from '@pinnie/server/src/free-agents/freeAgentPosts';
 import type {Viewer} from '@pinnie/server/src/http/viewer';
 import {createLeague} from '@pinnie/server/src/leagues/createLeague';
 import {approveRegistration} from '@pinnie/server/src/registrations/approveRegistration';
@@ -9,7 +11,7 @@ import {addSchool} from '@pinnie/server/src/schools/addSchool';
 import {createTeam} from '@pinnie/server/src/teams/createTeam';
 import {answerJoinRequest, createJoinRequest} from '@pinnie/server/src/teams/joinRequests';
 import {updateMember} from '@pinnie/server/src/teams/manageRoster';
-import {getDay} from './relativeDates';
+import {getCurrentSeason, getDay} from './relativeDates';
 import {getStudentName} from './studentNames';
 
 const JERSEY_NUMBERS = [10, 4, 7, 22, 1, 15, 9, 33];
@@ -21,6 +23,16 @@ export interface DemoTeam {
   /** The captain first. */
   members: Viewer[];
 }
+
+export interface DemoLeague {
+  leagueId: string;
+  teams: DemoTeam[];
+}
+
+export type DemoLeagues = Record<
+  'soccer' | 'football' | 'playoffs' | 'basketball' | 'volleyball',
+  DemoLeague
+>;
 
 export type DemoCampus = Awaited<ReturnType<typeof createDemoCampus>>;
 
@@ -77,11 +89,18 @@ export async function createDemoCampus(
     return {id, name: teamName, captain, members};
   }
 
+  async function addFreeAgents(leagueId: string, posts: SaveFreeAgentPostRequest[]) {
+    for (const post of posts) {
+      await saveFreeAgentPost(db, await addStudent(), leagueId, post);
+    }
+  }
+
   /** Creates a league whose registration is open today. */
   function openLeague(fields: LeagueFields) {
     return createLeague(db, admin, {
       type: 'league',
       status: 'registration',
+      season: getCurrentSeason(),
       regOpens: getDay(-7),
       regCloses: getDay(0),
       rosterMin: 5,
@@ -106,7 +125,16 @@ export async function createDemoCampus(
       .execute();
   }
 
-  return {db, admin, addStudent, addTeam, openLeague, approveTeam, backdateRegistration};
+  return {
+    db,
+    admin,
+    addStudent,
+    addTeam,
+    addFreeAgents,
+    openLeague,
+    approveTeam,
+    backdateRegistration,
+  };
 }
 
 export function findTeam<Team extends {name: string}>(teams: Team[], name: string): Team {

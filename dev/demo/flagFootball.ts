@@ -7,7 +7,7 @@ import {postGame} from '@pinnie/server/src/scheduling/postGame';
 import {updateGame} from '@pinnie/server/src/scheduling/updateGame';
 import type {DemoCampus, DemoTeam} from './demoCampus';
 import {playGame, type StatTotals} from './playGame';
-import {getStartTime} from './relativeDates';
+import {getCurrentSeason, getPreviousSeason, getStartTime} from './relativeDates';
 
 // Strongest first.
 const TEAM_NAMES = [
@@ -29,6 +29,7 @@ async function seedFinishedSeason(campus: DemoCampus, knownMembers: Viewer[]) {
   const {id: leagueId} = await campus.openLeague({
     name: 'Flag Football',
     sport: 'Flag football',
+    season: getPreviousSeason(),
     maxTeams: 6,
   });
   const teams: DemoTeam[] = [];
@@ -73,6 +74,7 @@ export async function seedFlagFootball(campus: DemoCampus, knownMembers: Viewer[
     name: 'Flag Football Playoffs',
     teamIds: field.teams.map(team => team.teamId),
   });
+  await updateLeague(db, admin, playoffsId, {season: getCurrentSeason()});
   await campus.backdateRegistration(playoffsId, -10);
 
   const {games} = await getBracket(db, admin, playoffsId);
@@ -83,5 +85,5 @@ export async function seedFlagFootball(campus: DemoCampus, knownMembers: Viewer[
       await playGame(campus, game, [13 + index * 14, 20], teams, getFootballTotals);
     }
   }
-  return {leagueId, playoffsId, teams};
+  return {football: {leagueId, teams}, playoffs: {leagueId: playoffsId, teams}};
 }

@@ -1,10 +1,7 @@
-import type {SaveFreeAgentPostRequest} from '@pinnie/contract/freeAgents';
-import {saveFreeAgentPost} from '@pinnie/server/src/free-agents/freeAgentPosts';
 import type {Viewer} from '@pinnie/server/src/http/viewer';
 import {registerTeam} from '@pinnie/server/src/registrations/registerTeam';
 import {createJoinRequest} from '@pinnie/server/src/teams/joinRequests';
-import {listOwnTeams} from '@pinnie/server/src/teams/queries';
-import {findTeam, type DemoCampus} from './demoCampus';
+import type {DemoCampus} from './demoCampus';
 import {getDay} from './relativeDates';
 
 interface DemoUsers {
@@ -23,19 +20,10 @@ const VOLLEYBALL_POSTS = [
   {position: 'Setter', skill: 5, note: 'Club player looking for a team that likes to run plays.'},
 ];
 
-async function addFreeAgents(
-  campus: DemoCampus,
-  leagueId: string,
-  posts: SaveFreeAgentPostRequest[],
-) {
-  for (const post of posts) {
-    await saveFreeAgentPost(campus.db, await campus.addStudent(), leagueId, post);
-  }
-}
-
 async function addPendingTeam(campus: DemoCampus, name: string, leagueId: string, size: number) {
   const team = await campus.addTeam(name, leagueId, size);
   await registerTeam(campus.db, team.captain, {leagueId, teamId: team.id});
+  return team;
 }
 
 /** The first team of `names` invites `invitee`. */
@@ -64,12 +52,12 @@ async function seedBasketball(campus: DemoCampus, {captain, player}: DemoUsers) 
   });
   const names = ['Air Ballers', 'Bank Shots', 'Full Court Press', 'Hoop Dreams', 'Rim Reapers'];
   await addApprovedTeams(campus, id, names, player);
-  await addPendingTeam(campus, 'Buzzer Beaters', id, 4);
+  const pendingTeam = await addPendingTeam(campus, 'Buzzer Beaters', id, 4);
   await addPendingTeam(campus, 'Double Majors', id, 3);
-  await campus.addTeam('Fast Break', id, 2, [captain]);
+  const formingTeam = await campus.addTeam('Fast Break', id, 2, [captain]);
   await campus.addTeam('Late Enrollment', id, 1);
-  await addFreeAgents(campus, id, BASKETBALL_POSTS);
-  return id;
+  await campus.addFreeAgents(id, BASKETBALL_POSTS);
+  return {leagueId: id, teams: [formingTeam, pendingTeam]};
 }
 
 async function seedVolleyball(campus: DemoCampus, {captain}: DemoUsers) {
@@ -85,18 +73,16 @@ async function seedVolleyball(campus: DemoCampus, {captain}: DemoUsers) {
     ['Block Party', 'Set Theory', 'Dig Deep', 'Net Gains'],
     captain,
   );
-  await addPendingTeam(campus, 'Serves You Right', id, 5);
+  const pendingTeam = await addPendingTeam(campus, 'Serves You Right', id, 5);
   await campus.addTeam('Ace the Final', id, 3);
-  await addFreeAgents(campus, id, VOLLEYBALL_POSTS);
-  return id;
+  await campus.addFreeAgents(id, VOLLEYBALL_POSTS);
+  return {leagueId: id, teams: [pendingTeam]};
 }
 
-/** A league and a tournament that are open for registration, and pending join requests. */
+/** A league and a tournament that are open for registration. */
 export async function seedOpenLeagues(campus: DemoCampus, users: DemoUsers) {
-  const netResults = findTeam(await listOwnTeams(campus.db, users.captain), 'Net Results');
-  await createJoinRequest(campus.db, await campus.addStudent(), {teamId: netResults.id});
   return {
-    basketballId: await seedBasketball(campus, users),
-    volleyballId: await seedVolleyball(campus, users),
+    basketball: await seedBasketball(campus, users),
+    volleyball: await seedVolleyball(campus, users),
   };
 }

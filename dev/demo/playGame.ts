@@ -9,12 +9,14 @@ export type StatTotals = (score: number) => Record<string, number>;
 
 // The roster index that is credited with each successive event. The first players get the most.
 const CREDIT_ORDER = [0, 2, 0, 1, 3, 0, 2, 4, 1];
+const GOALKEEPER_INDEX = 4;
 
 function distributeStats(team: DemoTeam, totals: Record<string, number>, offset: number) {
   return Object.entries(totals).flatMap(([key, total], keyIndex) => {
-    const counts = countBy(
-      range(total),
-      event => CREDIT_ORDER[(event + offset + keyIndex * 3) % CREDIT_ORDER.length] ?? 0,
+    const counts = countBy(range(total), event =>
+      key === 'saves'
+        ? GOALKEEPER_INDEX
+        : (CREDIT_ORDER[(event + offset + keyIndex * 3) % CREDIT_ORDER.length] ?? 0),
     );
     return team.members
       .slice(0, 5)

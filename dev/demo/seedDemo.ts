@@ -15,16 +15,13 @@ export async function seedDemo(db: Database): Promise<void> {
   const captain = await campus.addStudent(TEST_LOGINS.captain.displayName);
   const player = await campus.addStudent(TEST_LOGINS.player.displayName);
 
-  const football = await seedFlagFootball(campus, [captain, player]);
-  const soccer = await seedSoccerLeague(campus, [captain, player]);
-  const openLeagueIds = await seedOpenLeagues(campus, {captain, player});
-  await seedAnnouncements(campus, {
-    soccerId: soccer.leagueId,
-    footballId: football.leagueId,
-    playoffsId: football.playoffsId,
-    ...openLeagueIds,
-  });
-  await seedConversations(campus, {soccer, football});
+  const leagues = {
+    ...(await seedFlagFootball(campus, [captain, player])),
+    soccer: await seedSoccerLeague(campus, [captain, player]),
+    ...(await seedOpenLeagues(campus, {captain, player})),
+  };
+  await seedAnnouncements(campus, leagues);
+  await seedConversations(campus, leagues);
 
   const secondCampus = await createDemoCampus(db, SECOND_SCHOOL, 'Morgan Ellis');
   await secondCampus.openLeague({

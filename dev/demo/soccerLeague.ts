@@ -4,6 +4,7 @@ import type {Viewer} from '@pinnie/server/src/http/viewer';
 import {updateLeague} from '@pinnie/server/src/leagues/updateLeague';
 import {postGame} from '@pinnie/server/src/scheduling/postGame';
 import {updateGame} from '@pinnie/server/src/scheduling/updateGame';
+import {createJoinRequest} from '@pinnie/server/src/teams/joinRequests';
 import {findTeam, type DemoCampus, type DemoTeam} from './demoCampus';
 import {playGame, type StatTotals} from './playGame';
 import {getStartTime} from './relativeDates';
@@ -66,24 +67,36 @@ const CHANGES_BY_MATCHUP: Record<string, UpdateGameRequest> = {
   },
 };
 
-const getSoccerTotals: StatTotals = goals => ({goals, assists: Math.max(0, goals - 1), saves: 3});
+const FREE_AGENT_POSTS = [
+  {position: 'Goalkeeper', skill: 4, note: 'Back from a semester abroad. I have my own gloves.'},
+  {position: 'Midfield', skill: 3, note: "Happy to fill in when you're short."},
+];
 
-/** A league in mid-season. `knownMembers` play for Net Results. */
+const getSoccerTotals: StatTotals = goals => ({
+  goals,
+  assists: Math.max(0, goals - 1),
+  saves: 2 + (goals % 4),
+});
+
+/** A league in mid-season. `knownMembers` play for Net Results, and the admin for Office Hours. */
 export async function seedSoccerLeague(campus: DemoCampus, knownMembers: Viewer[]) {
   const {db, admin} = campus;
   const {id: leagueId} = await campus.openLeague({name: 'Co-Rec Soccer', sport: 'Soccer'});
+  const membersByTeamName: Record<string, Viewer[]> = {
+    'Net Results': knownMembers,
+    'Office Hours': [await campus.addStudent(), admin],
+  };
   const teams: DemoTeam[] = [];
   for (const name of new Set(ROUNDS.flat().map(([homeName]) => homeName))) {
-    const team = await campus.addTeam(
-      name,
-      leagueId,
-      8,
-      name === 'Net Results' ? knownMembers : [],
-    );
+    const team = await campus.addTeam(name, leagueId, 8, membersByTeamName[name]);
     teams.push(await campus.approveTeam(leagueId, team));
   }
   await updateLeague(db, admin, leagueId, {status: 'active'});
   await campus.backdateRegistration(leagueId, -40);
+  await campus.addFreeAgents(leagueId, FREE_AGENT_POSTS);
+  await createJoinRequest(db, await campus.addStudent(), {
+    teamId: findTeam(teams, 'Net Results').id,
+  });
 
   for (const [roundIndex, fixtures] of ROUNDS.entries()) {
     const round = roundIndex + 1;
