@@ -109,6 +109,25 @@ test('the wheel pans the bracket', async ({campus, openApp}) => {
   await expect(getMatch(page, 'R16-8')).toBeInViewport();
 });
 
+test('the round names stay in view while the bracket is panned down', async ({campus, openApp}) => {
+  const {page} = await openBracket(campus, openApp, listSeeds(16));
+  await getMatch(page, 'R16-1').hover();
+
+  await page.mouse.wheel(0, 600);
+
+  await expect(getMatch(page, 'R16-1')).not.toBeInViewport();
+  await expect(getText(page, 'Round of 16')).toBeInViewport();
+});
+
+test('a phone opens on two whole rounds', async ({campus, openApp}) => {
+  const tournament = await campus.createTournament(listSeeds(6));
+
+  const page = await openApp(tournament.teams['Seed 1'].captain, `/leagues/${tournament.id}`);
+
+  await expect(getMatch(page, 'QF2')).toBeInViewport({ratio: 0.99});
+  await expect(getMatch(page, 'SF1')).toBeInViewport({ratio: 0.99});
+});
+
 test('Fit shows all of a 128-team bracket, and My team returns to its game', async ({
   campus,
   openApp,

@@ -1,29 +1,19 @@
-import crosshairsGps from '@iconify-icons/mdi/crosshairs-gps';
-import fitToScreenOutline from '@iconify-icons/mdi/fit-to-screen-outline';
-import formatListBulleted from '@iconify-icons/mdi/format-list-bulleted';
-import minus from '@iconify-icons/mdi/minus';
-import plus from '@iconify-icons/mdi/plus';
 import type {Bracket} from '@pinnie/contract/brackets';
 import {hasResult} from '@pinnie/contract/outcomes';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {useSharedValue} from 'react-native-reanimated';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Flex';
-import {IconButton} from '../../../components/IconButton';
 import {useBottomInset} from '../../../components/screen/useBottomInset';
 import {useCurrentUser} from '../../../repositories/currentUser';
-import {createThemedStyles} from '../../../styles/theme';
 import {includesAnyTeam} from '../../../utils/gameSides';
+import {BracketToolbar, TOOLBAR_HEIGHT} from './BracketToolbar';
 import {BracketTree} from './BracketTree';
-import {getBracketSize, getMatchCenter, type Size} from './geometry';
+import {getBracketSize, getFocusPoint, type Size} from './geometry';
+import {HEADINGS_HEIGHT, RoundHeadings} from './RoundHeadings';
 import {useCamera} from './useCamera';
 import {useWheel} from './useWheel';
-
-const TOOLBAR_HEIGHT = 68;
-const ZOOM_STEP = 1.4;
 
 interface BracketCanvasProps {
   bracket: Bracket;
@@ -31,7 +21,6 @@ interface BracketCanvasProps {
 }
 
 function MeasuredCanvas({bracket, onShowList, width, height}: BracketCanvasProps & Size) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const {teamIds} = useCurrentUser();
   const {games, roundNames} = bracket;
@@ -42,14 +31,14 @@ function MeasuredCanvas({bracket, onShowList, width, height}: BracketCanvasProps
   const bounds = useMemo(
     () => ({
       content: getBracketSize(roundNames.length),
-      viewport: {width, height: height - TOOLBAR_HEIGHT},
+      viewport: {width, height: height - HEADINGS_HEIGHT - TOOLBAR_HEIGHT},
     }),
     [roundNames.length, width, height],
   );
-  const camera = useCamera(bounds, getMatchCenter(initialGame));
-  const {pan, zoom} = camera;
+  const controls = useCamera(bounds, getFocusPoint(initialGame));
+  const {pan, zoom} = controls;
   const viewportRef = useRef<View>(null);
-  useWheel(viewportRef, camera);
+  useWheel(viewportRef, controls);
 
   // A browser also reports a click when a mouse drag ends on the card where it began.
   const hasPanned = useSharedValue(false);
@@ -69,80 +58,40 @@ function MeasuredCanvas({bracket, onShowList, width, height}: BracketCanvasProps
   );
 
   return (
-    <View ref={viewportRef} style={styles.fill}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.viewport}>
-          <Animated.View style={[styles.content, bounds.content, camera.contentStyle]}>
-            <BracketTree bracket={bracket} onOpenGame={openGame} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <Row gap={4} style={styles.toolbar}>
-        <Row grow>
-          {ownGame && (
-            <Button
-              label="My team"
-              icon={crosshairsGps}
-              variant="secondary"
-              size="small"
-              onPress={() => camera.centerOn(getMatchCenter(ownGame))}
-              style={styles.ownTeamButton}
-            />
-          )}
-        </Row>
-        <IconButton
-          icon={formatListBulleted}
-          label="Show as a list"
-          variant="link"
-          onPress={onShowList}
-          style={styles.tool}
-        />
-        <IconButton
-          icon={minus}
-          label="Zoom out"
-          variant="link"
-          onPress={() => camera.zoomAtCenter(1 / ZOOM_STEP)}
-          style={styles.tool}
-        />
-        <IconButton
-          icon={plus}
-          label="Zoom in"
-          variant="link"
-          onPress={() => camera.zoomAtCenter(ZOOM_STEP)}
-          style={styles.tool}
-        />
-        <IconButton
-          icon={fitToScreenOutline}
-          label="Fit the whole bracket"
-          variant="link"
-          onPress={camera.fitContent}
-          style={styles.tool}
-        />
-      </Row>
-    </View>
+    <>
+      <RoundHeadings roundNames={roundNames} camera={controls.camera} />
+      <View ref={viewportRef} style={styles.fill}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.viewport}>
+            <Animated.View style={[styles.content, bounds.content, controls.contentStyle]}>
+              <BracketTree bracket={bracket} onOpenGame={openGame} />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </View>
+      <BracketToolbar controls={controls} ownGame={ownGame} onShowList={onShowList} />
+    </>
   );
 }
 
 /** The bracket tree in a viewport that pans and zooms. */
 export function BracketCanvas(props: BracketCanvasProps) {
-  const styles = useStyles();
   const bottomInset = useBottomInset();
   const [size, setSize] = useState<Size | null>(null);
   return (
     <GestureHandlerRootView
       style={[styles.fill, {marginBottom: bottomInset}]}
       // A screen that is covered on the web measures 0, which must not reset the camera.
-      onLayout={({nativeEvent: {layout}}) => layout.height > TOOLBAR_HEIGHT && setSize(layout)}>
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > HEADINGS_HEIGHT + TOOLBAR_HEIGHT && setSize(layout)
+      }>
       {size && <MeasuredCanvas {...props} width={size.width} height={size.height} />}
     </GestureHandlerRootView>
   );
 }
 
-const useStyles = createThemedStyles(palette => ({
+const styles = StyleSheet.create({
   fill: {flex: 1},
   viewport: {flex: 1, overflow: 'hidden'},
   content: {position: 'absolute'},
-  toolbar: {height: TOOLBAR_HEIGHT, paddingHorizontal: 12},
-  ownTeamButton: {paddingHorizontal: 10, borderWidth: 1, borderColor: palette.primary},
-  tool: {backgroundColor: palette.card, boxShadow: `0 2px 6px ${palette.shadow}`},
-}));
+});

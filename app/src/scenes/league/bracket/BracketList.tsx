@@ -5,14 +5,13 @@ import {GameCard} from '../../../components/games/GameCard';
 import {GroupHeading} from '../../../components/GroupHeading';
 import {ListBody} from '../../../components/screen/Body';
 
-/** The bracket round by round, for screen readers, keyboards and large text. */
-export function BracketList({
-  bracket: {games},
-  onShowTree,
-}: {
+interface BracketListProps {
   bracket: Bracket;
   onShowTree(): void;
-}) {
+}
+
+/** The bracket round by round, for screen readers, keyboards and large text. */
+export function BracketList({bracket: {games}, onShowTree}: BracketListProps) {
   return (
     <ListBody
       data={games}

@@ -1,35 +1,21 @@
 import type {Bracket} from '@pinnie/contract/brackets';
 import {Fragment} from 'react';
-import {StyleSheet} from 'react-native';
-import {Text} from '../../../components/Text';
 import {useCurrentUser} from '../../../repositories/currentUser';
 import {includesAnyTeam} from '../../../utils/gameSides';
 import {Connector} from './Connector';
-import {getColumnX} from './geometry';
 import {MatchCard} from './MatchCard';
 
-/** The round names, lines and games, positioned absolutely at scale 1. */
-export function BracketTree({
-  bracket,
-  onOpenGame,
-}: {
+interface BracketTreeProps {
   bracket: Bracket;
   onOpenGame(gameId: string): void;
-}) {
+}
+
+/** The games and the lines between them, positioned absolutely at scale 1. */
+export function BracketTree({bracket, onOpenGame}: BracketTreeProps) {
   const {teamIds} = useCurrentUser();
   const gamesById = new Map(bracket.games.map(game => [game.id, game]));
   return (
     <>
-      {bracket.roundNames.map((name, index) => (
-        <Text
-          key={name}
-          variant="captionStrong"
-          color="muted"
-          allowFontScaling={false}
-          style={[styles.roundName, {left: getColumnX(index + 1)}]}>
-          {name}
-        </Text>
-      ))}
       {bracket.games.map(game => {
         const nextGame = gamesById.get(game.nextGameId ?? '');
         return (
@@ -47,5 +33,3 @@ export function BracketTree({
     </>
   );
 }
-
-const styles = StyleSheet.create({roundName: {position: 'absolute', top: 16, paddingLeft: 4}});

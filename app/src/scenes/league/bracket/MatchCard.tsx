@@ -15,7 +15,7 @@ import {useNow} from '../../../utils/useNow';
 import {getMatchCenter, MATCH_SIZE} from './geometry';
 
 // A longer name is set smaller, on two lines.
-const MAX_SINGLE_LINE_NAME = 16;
+const MAX_SINGLE_LINE_NAME_LENGTH = 15;
 
 interface MatchCardProps {
   game: Game;
@@ -69,7 +69,7 @@ export const MatchCard = memo(function MatchCard({
               numberOfLines={2}
               allowFontScaling={false}
               grow
-              style={name.length > MAX_SINGLE_LINE_NAME && styles.longName}>
+              style={[styles.name, name.length > MAX_SINGLE_LINE_NAME_LENGTH && styles.longName]}>
               {name}
             </Text>
             <Text variant="numeral" color={color} allowFontScaling={false}>
@@ -102,9 +102,11 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.card,
     borderColor: palette.card,
     backgroundColor: palette.card,
+    boxShadow: `0 1px 3px ${palette.shadow}`,
   },
   ownCard: {borderColor: palette.primary},
   seed: {minWidth: 12},
-  longName: {fontSize: 12, lineHeight: 13},
+  name: {lineHeight: 15},
+  longName: {fontSize: 11, lineHeight: 13},
   footer: {height: 24, marginTop: 2, borderTopWidth: 1, borderColor: palette.line},
 }));

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useIsWideWindow} from '../../../styles/layout';
 import {
   centerCamera,
   getFitScale,
@@ -8,10 +9,11 @@ import {
   type Camera,
   type CameraBounds,
 } from './camera';
-import type {Point} from './geometry';
+import {getBracketSize, type Point} from './geometry';
 
-// Below this scale the whole bracket is too small to read, so it opens on one game instead.
-const MIN_READABLE_SCALE = 0.7;
+// A bracket that fits only below this fraction of the focused scale opens on one game instead.
+const MIN_READABLE_RATIO = {narrow: 0.9, wide: 0.55};
+const FOCUSED_WIDTH = getBracketSize(2).width;
 
 export type CameraControls = ReturnType<typeof useCamera>;
 
@@ -19,9 +21,10 @@ export type CameraControls = ReturnType<typeof useCamera>;
 export function useCamera(bounds: CameraBounds, initialPoint: Point) {
   const {content, viewport} = bounds;
   const fitScale = getFitScale(bounds);
-  const camera = useSharedValue(
-    centerCamera(initialPoint, fitScale >= MIN_READABLE_SCALE ? fitScale : 1, bounds),
-  );
+  const focusedScale = Math.max(fitScale, Math.min(1, viewport.width / FOCUSED_WIDTH));
+  const minReadableRatio = MIN_READABLE_RATIO[useIsWideWindow() ? 'wide' : 'narrow'];
+  const initialScale = fitScale / focusedScale >= minReadableRatio ? fitScale : focusedScale;
+  const camera = useSharedValue(centerCamera(initialPoint, initialScale, bounds));
 
   useEffect(() => camera.set(panCamera(camera.get(), {x: 0, y: 0}, bounds)), [bounds, camera]);
 
@@ -51,6 +54,7 @@ export function useCamera(bounds: CameraBounds, initialPoint: Point) {
   }
 
   return {
+    camera,
     contentStyle,
     pan,
     zoom,
@@ -59,6 +63,6 @@ export function useCamera(bounds: CameraBounds, initialPoint: Point) {
         zoomCamera(camera.get(), factor, {x: viewport.width / 2, y: viewport.height / 2}, bounds),
       ),
     fitContent: () => animateTo(centerCamera({x: 0, y: 0}, fitScale, bounds)),
-    centerOn: (point: Point) => animateTo(centerCamera(point, Math.max(1, fitScale), bounds)),
+    focusPoint: (point: Point) => animateTo(centerCamera(point, focusedScale, bounds)),
   };
 }
