@@ -1,5 +1,6 @@
 import sendIcon from '@iconify-icons/mdi/send';
-import {CHAT_LIMITS, type Channel} from '@pinnie/contract/chat';
+import type {Channel} from '@pinnie/contract/chat';
+import {LIMITS} from '@pinnie/contract/limits';
 import {formatCount} from '@pinnie/contract/wording';
 import {nanoid} from '@reduxjs/toolkit';
 import {useLayoutEffect, useRef, useState} from 'react';
@@ -46,7 +47,7 @@ export function Composer({channel, onSent}: {channel: Channel; onSent(): void}) 
   });
 
   const draftLength = draft.trim().length;
-  const excessLength = draftLength - CHAT_LIMITS.messageLength;
+  const excessLength = draftLength - LIMITS.messageLength;
   const canSend = draftLength > 0 && excessLength <= 0 && !isSending;
 
   function submitDraft() {

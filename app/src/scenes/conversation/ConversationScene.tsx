@@ -1,9 +1,9 @@
 import messageLockOutline from '@iconify-icons/mdi/message-lock-outline';
-import type {Channel, ChatMessage} from '@pinnie/contract/chat';
+import type {Channel} from '@pinnie/contract/chat';
 import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {useRef} from 'react';
-import {StyleSheet, type FlatList} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ChannelIcon} from '../../components/chat/ChannelIcon';
 import {EmptyState} from '../../components/screen/EmptyState';
@@ -15,6 +15,7 @@ import {useGetConversationQuery} from '../../repositories/conversations';
 import {joinCaption} from '../../utils/text';
 import {Composer} from './Composer';
 import {MessageList} from './MessageList';
+import type {MessageScrollerHandle} from './messageScrollerProps';
 
 function describeChannel({memberCount, season}: Channel): string {
   return memberCount === null
@@ -44,8 +45,8 @@ function ChannelLink({channel}: {channel: Channel}) {
 function ConversationView({channel}: {channel: Channel}) {
   // A cached conversation has a gap if the user lost and regained access since it was last open.
   const query = useGetConversationQuery(channel.id, {refetchOnMountOrArgChange: true});
-  const listRef = useRef<FlatList<ChatMessage>>(null);
-  const scrollToLatest = () => listRef.current?.scrollToOffset({offset: 0, animated: false});
+  const scrollerRef = useRef<MessageScrollerHandle>(null);
+  const scrollToLatest = () => scrollerRef.current?.scrollToEnd();
   return (
     <QueryView query={query}>
       {conversation => (
@@ -53,7 +54,7 @@ function ConversationView({channel}: {channel: Channel}) {
           <MessageList
             channel={channel}
             conversation={conversation}
-            listRef={listRef}
+            scrollerRef={scrollerRef}
             onJumpToLatest={scrollToLatest}
           />
           <Composer channel={channel} onSent={scrollToLatest} />

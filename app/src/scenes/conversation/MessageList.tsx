@@ -1,40 +1,44 @@
 import arrowDown from '@iconify-icons/mdi/arrow-down';
 import messageTextOutline from '@iconify-icons/mdi/message-text-outline';
-import {canDeleteMessage, type Channel, type ChatMessage} from '@pinnie/contract/chat';
-import {useMemo, useState, type RefObject} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {canDeleteMessage, type Channel} from '@pinnie/contract/chat';
+import {useState, type Ref} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {CountBadge} from '../../components/CountBadge';
 import {Column} from '../../components/Flex';
 import {IconButton} from '../../components/IconButton';
+import {ScrollBody} from '../../components/screen/Body';
 import {EmptyState} from '../../components/screen/EmptyState';
 import type {Conversation} from '../../repositories/conversationPages';
 import {useLoadOlderMessagesMutation} from '../../repositories/conversations';
 import {useCurrentUser} from '../../repositories/currentUser';
 import {READABLE_WIDTH, SCREEN_PADDING} from '../../styles/layout';
 import {joinCaption} from '../../utils/text';
-import {invertedListProps} from './invertedListProps';
 import {getMessageLayout} from './messageLayout';
 import {MessageRow} from './MessageRow';
+import {MessageScroller} from './MessageScroller';
+import type {MessageScrollerHandle} from './messageScrollerProps';
 import {useReadMarker} from './useReadMarker';
-
-// Within this scroll offset the list follows new messages; beyond it, it keeps its position.
-const AUTOSCROLL_THRESHOLD = 80;
 
 interface MessageListProps {
   channel: Channel;
   conversation: Conversation;
-  listRef: RefObject<FlatList<ChatMessage> | null>;
+  scrollerRef: Ref<MessageScrollerHandle>;
   onJumpToLatest(): void;
 }
 
-export function MessageList({channel, conversation, listRef, onJumpToLatest}: MessageListProps) {
+export function MessageList({
+  channel,
+  conversation,
+  scrollerRef,
+  onJumpToLatest,
+}: MessageListProps) {
   const {messages, cursor} = conversation;
   const {id: userId, isAdmin} = useCurrentUser();
   const [isAtLatestMessage, setIsAtLatestMessage] = useState(true);
   const [loadOlderMessages, {isLoading}] = useLoadOlderMessagesMutation();
-  const firstUnreadId = useReadMarker(channel, messages, isAtLatestMessage);
-  const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
+  const firstUnreadMessage = useReadMarker(channel, conversation, isAtLatestMessage);
+
   const hasOlderMessages = cursor > 0;
 
   function loadOlderPage() {
@@ -45,7 +49,7 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
 
   if (messages.length === 0 && !hasOlderMessages) {
     return (
-      <Column grow style={styles.emptyState}>
+      <ScrollBody>
         <EmptyState
           icon={messageTextOutline}
           title="No messages yet"
@@ -55,31 +59,29 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
               : "Say hello or ask a question. The league's players and admins can read this."
           }
         />
-      </Column>
+      </ScrollBody>
     );
   }
 
   return (
     <Column grow>
-      <FlatList
-        ref={listRef}
-        role="log"
-        aria-label="Messages"
-        tabIndex={0}
-        data={newestFirst}
-        renderItem={({item: message, index}) => (
+      <MessageScroller
+        ref={scrollerRef}
+        messages={messages}
+        initialMessage={firstUnreadMessage}
+        renderMessage={(message, index) => (
           <MessageRow
             message={message}
             isOwn={message.authorId === userId}
             canDelete={canDeleteMessage({userId, isAdmin}, channel, message)}
             {...getMessageLayout(
               message,
-              {previous: newestFirst[index + 1], next: newestFirst[index - 1]},
-              firstUnreadId,
+              {previous: messages[index - 1], next: messages[index + 1]},
+              firstUnreadMessage?.id,
             )}
           />
         )}
-        ListFooterComponent={
+        header={
           hasOlderMessages ? (
             <Button
               label="Load earlier messages"
@@ -90,19 +92,9 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
             />
           ) : null
         }
-        onEndReached={loadOlderPage}
-        onScroll={({nativeEvent}) =>
-          setIsAtLatestMessage(nativeEvent.contentOffset.y <= AUTOSCROLL_THRESHOLD)
-        }
-        maintainVisibleContentPosition={{
-          minIndexForVisible: 0,
-          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
-        }}
-        initialNumToRender={16}
-        windowSize={9}
-        keyboardShouldPersistTaps="handled"
+        onStartReached={loadOlderPage}
+        onIsAtEndChange={setIsAtLatestMessage}
         contentContainerStyle={styles.content}
-        {...invertedListProps}
       />
       {!isAtLatestMessage && (
         <IconButton
@@ -123,7 +115,6 @@ export function MessageList({channel, conversation, listRef, onJumpToLatest}: Me
 
 const styles = StyleSheet.create({
   content: {...READABLE_WIDTH, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12},
-  emptyState: {overflow: 'hidden'},
   jumpButton: {position: 'absolute', bottom: 12, alignSelf: 'center'},
   unreadBadge: {position: 'absolute', top: -6, right: -6},
 });

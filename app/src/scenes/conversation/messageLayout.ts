@@ -1,4 +1,5 @@
 import type {ChatMessage} from '@pinnie/contract/chat';
+import moment from 'moment';
 
 const MAX_GROUP_GAP_MS = 5 * 60 * 1000;
 
@@ -11,7 +12,7 @@ export interface MessageLayout {
 }
 
 function isSameDay(first: ChatMessage, second: ChatMessage): boolean {
-  return new Date(first.createdAt).toDateString() === new Date(second.createdAt).toDateString();
+  return moment(first.createdAt).isSame(second.createdAt, 'day');
 }
 
 export function getMessageLayout(

@@ -1,32 +1,26 @@
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import type {ChatMessage} from '@pinnie/contract/chat';
-import {useSave} from '../../components/forms/useSave';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
+import type {Question} from '../../components/overlays/ConfirmProvider';
 import {useShowMenu} from '../../components/overlays/menu';
 import {useDeleteMessageMutation} from '../../repositories/conversations';
 import {joinCaption} from '../../utils/text';
 import {formatTime} from '../../utils/time';
 
+const DELETION_QUESTION: Question = {
+  title: 'Delete this message?',
+  message: "It will be removed for everyone in the chat. This can't be undone.",
+  confirmLabel: 'Delete',
+  isDestructive: true,
+};
+
 /** Returns a function that opens the action sheet of `message`. */
 export function useMessageMenu(message: ChatMessage): () => void {
   const showMenu = useShowMenu();
-  const confirm = useConfirm();
   const [deleteMessage] = useDeleteMessageMutation();
-  const [saveDeletion] = useSave(() =>
+  const [confirmDeletion] = useConfirmedSave(DELETION_QUESTION, () =>
     deleteMessage({channelId: message.channelId, messageId: message.id}).unwrap(),
   );
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: 'Delete this message?',
-      message: "It will be removed for everyone in the chat. This can't be undone.",
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveDeletion();
-    }
-  }
 
   return () =>
     showMenu({

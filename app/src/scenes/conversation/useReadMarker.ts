@@ -1,32 +1,26 @@
 import type {Channel, ChatMessage} from '@pinnie/contract/chat';
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useEffect, useState} from 'react';
 import {useIsOffline} from '../../redux/hooks';
 import {useMarkChannelReadMutation} from '../../repositories/channels';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import type {Conversation} from '../../repositories/conversationPages';
+import {useIsScreenVisible} from '../../utils/useIsScreenVisible';
 
 /**
- * Advances the read marker while the latest message is on screen. Returns the id of the first
- * message that was unread on mount, which stays the same for the length of the visit.
+ * Advances the read marker while the latest message is on screen. Returns the first message that
+ * was unread on mount, for the length of the visit, or undefined until its page is loaded.
  */
 export function useReadMarker(
   channel: Channel,
-  messages: ChatMessage[],
+  {messages, cursor}: Conversation,
   isAtLatestMessage: boolean,
-): string | undefined {
+): ChatMessage | undefined {
   const [markChannelRead] = useMarkChannelReadMutation();
   const [initialChannel] = useState(channel);
-  const isScreenFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
   const isOffline = useIsOffline();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
 
   const latestId = messages.at(-1)?.id ?? '0';
-  const isVisible = isAtLatestMessage && isScreenFocused && appState === 'active';
+  const isVisible = isAtLatestMessage && isScreenVisible;
   const shouldMarkRead = isVisible && !isOffline && Number(latestId) > Number(channel.lastReadId);
   useEffect(() => {
     if (shouldMarkRead) {
@@ -34,9 +28,9 @@ export function useReadMarker(
     }
   }, [channel.id, latestId, markChannelRead, shouldMarkRead]);
 
-  return messages.find(
-    ({id}) =>
-      Number(id) > Number(initialChannel.lastReadId) &&
-      Number(id) <= Number(initialChannel.lastMessage?.id ?? 0),
-  )?.id;
+  const lastReadId = Number(initialChannel.lastReadId);
+  const lastUnreadId = Number(initialChannel.lastMessage?.id ?? 0);
+  return cursor > lastReadId
+    ? undefined
+    : messages.find(({id}) => Number(id) > lastReadId && Number(id) <= lastUnreadId);
 }

@@ -1,2 +1,0 @@
-/** Anchors a list at its bottom edge, where its first item is drawn. */
-export const invertedListProps = {inverted: true};
