@@ -33,7 +33,7 @@ test("a newcomer opens a closed team's link, signs in and joins its roster", asy
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await getButton(captainPage, 'Share team link').click();
-  await expect(getText(captainPage, 'Link copied')).toBeVisible();
+  await expect(getText(captainPage, 'Copied the link.')).toBeVisible();
 
   const page = await openApp(
     null,
@@ -57,7 +57,7 @@ test('a captain invites a schoolmate by name', async ({campus, openApp}) => {
   await getInput(page, 'Search by name').fill('jo');
   await getButton(page, 'Invite Jo Park').click();
 
-  await expect(getText(page, 'Invite sent')).toBeVisible();
+  await expect(getText(page, 'Sent the invite.')).toBeVisible();
   expect(await invitee.get('/me/join-requests')).toMatchObject([{teamName: 'Ants'}]);
 });
 

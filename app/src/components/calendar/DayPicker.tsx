@@ -1,15 +1,18 @@
 import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import moment, {weekdaysShort} from 'moment';
-import {lazy, Suspense} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {getLocalDay} from '../../utils/time';
 import {Column, Row} from '../Flex';
 import {IconButton} from '../IconButton';
+import {createLazyComponent} from '../screen/createLazyComponent';
 import {Text} from '../Text';
 import {DayCell, type DaySelection} from './DayCell';
 
-const MonthGrid = lazy(() => import('./MonthGrid'));
+const MonthGrid = createLazyComponent(
+  () => import('./MonthGrid'),
+  () => null,
+);
 
 export type CalendarPeriod = 'week' | 'month';
 
@@ -71,9 +74,7 @@ export function DayPicker({period, ...selection}: DaySelection & {period: Calend
         weekRow
       ) : (
         <ErrorBoundary fallback={weekRow}>
-          <Suspense fallback={weekRow}>
-            <MonthGrid {...selection} />
-          </Suspense>
+          <MonthGrid {...selection} />
         </ErrorBoundary>
       )}
     </Column>

@@ -1,7 +1,7 @@
 import chartBar from '@iconify-icons/mdi/chart-bar';
 import squareRounded from '@iconify-icons/mdi/square-rounded';
 import type {StatFigure, TeamScoring} from '@pinnie/contract/stats';
-import {lazy, Suspense, useState} from 'react';
+import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import {useGetTeamScoringQuery} from '../../repositories/stats';
@@ -9,26 +9,28 @@ import type {ColorName} from '../../styles/palette';
 import {Card} from '../Card';
 import {Column, Row} from '../Flex';
 import {Icon} from '../Icon';
+import {createLazyComponent} from '../screen/createLazyComponent';
 import {Section} from '../Section';
 import {Text} from '../Text';
 import {formatFigure} from './statText';
 
 // The chart library is large, and only this section needs it.
-const ScoringChart = lazy(() => import('./ScoringChart'));
+const ScoringChart = createLazyComponent(
+  () => import('./ScoringChart'),
+  () => null,
+);
 
 const CHART_HEIGHT = 168;
 const MIN_GAME_WIDTH = 44;
 const MIN_CHARTED_GAME_COUNT = 5;
 
-function SeriesAverage({
-  label,
-  color,
-  figure,
-}: {
+interface SeriesAverageProps {
   label: string;
   color: ColorName;
   figure: StatFigure;
-}) {
+}
+
+function SeriesAverage({label, color, figure}: SeriesAverageProps) {
   return (
     <Column accessible grow>
       <Row gap={6}>
@@ -58,9 +60,7 @@ function LatestGamesChart({games}: Pick<TeamScoring, 'games'>) {
         aria-label={`Scores by game: ${description}`}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
         <View aria-hidden style={styles.chart}>
-          <Suspense>
-            {width > 0 && <ScoringChart games={chartedGames} width={width} height={CHART_HEIGHT} />}
-          </Suspense>
+          {width > 0 && <ScoringChart games={chartedGames} width={width} height={CHART_HEIGHT} />}
         </View>
       </View>
       <Text variant="small" color="muted" align="center">

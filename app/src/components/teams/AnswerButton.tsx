@@ -14,9 +14,9 @@ function describeAnswer(
   status: AnswerJoinRequest['status'],
 ): string {
   if (status !== 'accepted') {
-    return `${capitalizeFirst(direction)} ${status}`;
+    return `${capitalizeFirst(status)} the ${direction}.`;
   }
-  return `${direction === 'invite' ? 'You' : displayName} joined ${teamName}`;
+  return `${direction === 'invite' ? 'You' : displayName} joined ${teamName}.`;
 }
 
 /** Sets the `status` of a pending invite or request. */

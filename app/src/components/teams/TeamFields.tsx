@@ -4,7 +4,7 @@ import {TextField} from '../forms/TextField';
 
 export const NEW_TEAM_VALUES = {name: '', openToRequests: true};
 
-export function TeamFields() {
+export function TeamFields({autoFocus}: {autoFocus?: boolean}) {
   return (
     <>
       <TextField
@@ -13,6 +13,7 @@ export function TeamFields() {
         hint={`${LIMITS.teamNameMinLength} to ${LIMITS.teamNameLength} characters`}
         autoCapitalize="words"
         autoComplete="off"
+        autoFocus={autoFocus}
       />
       <SwitchField
         name="openToRequests"

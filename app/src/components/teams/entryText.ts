@@ -24,6 +24,12 @@ export function getEntryBadge({registrationStatus}: LeagueEntry): BadgeProps {
   return ENTRY_BADGES[registrationStatus ?? 'forming'];
 }
 
+/** "5 to 12 players" */
+export function describeRosterLimits({rosterMin, rosterMax}: League): string {
+  const maximum = formatCount(rosterMax, 'player');
+  return rosterMin === rosterMax ? maximum : `${rosterMin} to ${maximum}`;
+}
+
 /** "4 of 5 needed" below `rosterMin`, otherwise "6 players". */
 export function describeRosterSize(memberCount: number, rosterMin: number): string {
   return memberCount < rosterMin

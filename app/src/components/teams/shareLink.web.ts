@@ -7,7 +7,7 @@ export async function shareLink(text: string, url: string): Promise<void> {
       await navigator.share({text, url});
     } else {
       await navigator.clipboard.writeText(url);
-      showSuccessToast('Link copied');
+      showSuccessToast('Copied the link.');
     }
   } catch (error) {
     const isDismissal = error instanceof DOMException && error.name === 'AbortError';

@@ -3,7 +3,6 @@ import {
   useCreateJoinRequestMutation,
   useListJoinRequestsQuery,
 } from '../../repositories/joinRequests';
-import {capitalizeFirst} from '../../utils/text';
 import {useSave} from '../forms/useSave';
 import {showSuccessToast} from '../overlays/toasts';
 
@@ -15,7 +14,7 @@ export function useJoinRequest(fields: CreateJoinRequest & {userId: string}) {
   );
   const [sendRequest, isSending] = useSave(async () => {
     const {direction, status} = await createJoinRequest(fields).unwrap();
-    showSuccessToast(`${capitalizeFirst(direction)} ${status === 'pending' ? 'sent' : status}`);
+    showSuccessToast(`${status === 'pending' ? 'Sent' : 'Accepted'} the ${direction}.`);
   });
   return {pendingRequest, sendRequest, isSending};
 }

@@ -20,7 +20,7 @@ export function useWithdrawTeam() {
       updateRegistration({registrationId, status: 'withdrawn', forfeitGames}).unwrap(),
     );
     if (registration) {
-      showSuccessToast(`${teamName} withdrawn`);
+      showSuccessToast(`Withdrew ${teamName}.`);
     }
   });
 

@@ -1,8 +1,8 @@
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import {useNavigation} from '@react-navigation/native';
-import {useSave} from '../../components/forms/useSave';
-import {useConfirm, type Question} from '../../components/overlays/ConfirmProvider';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
+import type {Question} from '../../components/overlays/ConfirmProvider';
 import {MenuButton} from '../../components/overlays/MenuButton';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {useDeleteAnnouncementMutation} from '../../repositories/announcements';
@@ -16,19 +16,12 @@ const DELETION_QUESTION: Question = {
 
 export function AnnouncementMenu({announcementId}: {announcementId: string}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const [deleteAnnouncement] = useDeleteAnnouncementMutation();
-  const [saveDeletion] = useSave(async () => {
+  const [confirmDeletion] = useConfirmedSave(DELETION_QUESTION, async () => {
     await deleteAnnouncement(announcementId).unwrap();
     showSuccessToast('Deleted the announcement.');
     navigation.goBack();
   });
-
-  async function confirmDeletion() {
-    if (await confirm(DELETION_QUESTION)) {
-      await saveDeletion();
-    }
-  }
 
   return (
     <MenuButton

@@ -63,7 +63,7 @@ export default function AnnouncementScene({
       title="Announcement"
       subtitle={data?.leagueName}
       actions={isAdmin && data && <AnnouncementMenu announcementId={data.id} />}>
-      <QueryView query={{...query, data}}>
+      <QueryView query={query}>
         {announcement => <AnnouncementBody announcement={announcement} />}
       </QueryView>
     </Screen>

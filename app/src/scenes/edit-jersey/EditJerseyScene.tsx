@@ -23,7 +23,12 @@ function JerseyForm({member: {teamId, userId, jersey}}: {member: TeamMember}) {
   });
   return (
     <Form form={form} submitLabel="Save number">
-      <NumberField name="jersey" label="Jersey number" hint="Leave it blank for no number." />
+      <NumberField
+        autoFocus
+        name="jersey"
+        label="Jersey number"
+        hint="Leave it blank for no number."
+      />
     </Form>
   );
 }

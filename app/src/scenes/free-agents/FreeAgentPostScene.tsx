@@ -28,7 +28,7 @@ function PostForm({leagueId, post}: {leagueId: string; post: FreeAgentPost | und
     initialValues: {position, skill, note},
     async onSubmit(request) {
       await savePost({...request, leagueId}).unwrap();
-      showSuccessToast(post ? 'Post saved' : "You're on the board");
+      showSuccessToast(post ? 'Saved your post.' : "You're on the board.");
       navigation.dispatch(StackActions.popTo('FreeAgents', {leagueId}));
     },
   });

@@ -2,13 +2,13 @@ import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import {useNavigation} from '@react-navigation/native';
 import {Badge} from '../../components/Badge';
-import {useSave} from '../../components/forms/useSave';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
+import type {Question} from '../../components/overlays/ConfirmProvider';
 import {MenuButton} from '../../components/overlays/MenuButton';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {useWithdrawFreeAgentPostMutation} from '../../repositories/freeAgents';
 
-const WITHDRAW_QUESTION = {
+const WITHDRAWAL_QUESTION: Question = {
   title: 'Withdraw your post?',
   message: "Captains won't see you on the board. Invites you already have stay open.",
   confirmLabel: 'Withdraw',
@@ -17,18 +17,11 @@ const WITHDRAW_QUESTION = {
 
 export function OwnPostMenu({leagueId}: {leagueId: string}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const [withdrawPost] = useWithdrawFreeAgentPostMutation();
-  const [saveWithdrawal] = useSave(async () => {
+  const [confirmWithdrawal] = useConfirmedSave(WITHDRAWAL_QUESTION, async () => {
     await withdrawPost(leagueId).unwrap();
-    showSuccessToast('Post withdrawn');
+    showSuccessToast('Withdrew your post.');
   });
-
-  async function confirmWithdrawal() {
-    if (await confirm(WITHDRAW_QUESTION)) {
-      await saveWithdrawal();
-    }
-  }
 
   return (
     <>

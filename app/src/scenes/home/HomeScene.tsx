@@ -3,20 +3,26 @@ import {PushPermissionPrompt} from '../../components/notifications/PushPermissio
 import {ScrollBody} from '../../components/screen/Body';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
+import {JoinRequestSection} from '../../components/teams/JoinRequestSection';
 import {useCurrentUser} from '../../repositories/currentUser';
 import {useListOwnGamesQuery} from '../../repositories/games';
+import {joinCaption} from '../../utils/text';
 import {AnnouncementsSection} from './AnnouncementsSection';
 import {ConsoleCard} from './ConsoleCard';
 import {InboxButton} from './InboxButton';
-import {InvitesSection} from './InvitesSection';
+import {NoGamesCard} from './NoGamesCard';
 import {LatestResultsSection, UpcomingGamesSection} from './OwnGamesSections';
 import {ToScoreSection} from './ToScoreSection';
 
 export default function HomeScene() {
-  const {displayName, schoolName, isAdmin, teamIds} = useCurrentUser();
+  const {displayName, schoolName, currentSeason, isAdmin, teamIds} = useCurrentUser();
   const [firstName] = displayName.split(' ');
   return (
-    <Screen kind="tab" title={`Hi, ${firstName}`} subtitle={schoolName} actions={<InboxButton />}>
+    <Screen
+      kind="tab"
+      title={`Hi, ${firstName}`}
+      subtitle={joinCaption(schoolName, currentSeason)}
+      actions={<InboxButton />}>
       <QueryView query={useListOwnGamesQuery(teamIds)}>
         {games => (
           <ScrollBody>
@@ -24,8 +30,9 @@ export default function HomeScene() {
             {isAdmin && <ToScoreSection />}
             {games.length > 0 && <UpcomingGamesSection games={games} />}
             {teamIds.length > 0 && <PushPermissionPrompt />}
-            <InvitesSection />
-            {games.length === 0 && <NoGamesState />}
+            <JoinRequestSection kind="receivedInvites" />
+            <JoinRequestSection kind="receivedRequests" />
+            {games.length === 0 && (isAdmin ? <NoGamesCard /> : <NoGamesState />)}
             <LatestResultsSection games={games} />
             <AnnouncementsSection />
           </ScrollBody>

@@ -8,6 +8,7 @@ import {ListCard} from '../../components/Card';
 import {GameCard} from '../../components/games/GameCard';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
+import {listLatestResults} from '../../utils/listLatestResults';
 import {getLocalDay} from '../../utils/time';
 import {NextGameCard} from './NextGameCard';
 
@@ -55,7 +56,7 @@ export function UpcomingGamesSection({games}: {games: Game[]}) {
 }
 
 export function LatestResultsSection({games}: {games: Game[]}) {
-  const results = games.filter(hasResult).reverse().slice(0, MAX_CARDS);
+  const results = listLatestResults(games).slice(0, MAX_CARDS);
   return (
     results.length > 0 && (
       <Section title="Latest results" icon={scoreboardOutline}>

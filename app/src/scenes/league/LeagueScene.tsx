@@ -1,7 +1,7 @@
 import type {League} from '@pinnie/contract/leagues';
 import {formatCount} from '@pinnie/contract/wording';
 import {CommonActions, useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import {lazy} from 'react';
+import {createLazyComponent} from '../../components/screen/createLazyComponent';
 import {LazyBoundary} from '../../components/screen/LazyBoundary';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
@@ -20,7 +20,11 @@ const TABS = [
   {value: 'schedule', label: 'Schedule', Content: ScheduleTab},
   {value: 'standings', label: 'Standings', Content: StandingsTab},
   // The gesture and animation libraries are large, and only the bracket needs them.
-  {value: 'bracket', label: 'Bracket', Content: lazy(() => import('./bracket/BracketTab'))},
+  {
+    value: 'bracket',
+    label: 'Bracket',
+    Content: createLazyComponent(() => import('./bracket/BracketTab')),
+  },
   {value: 'teams', label: 'Teams', Content: TeamsTab},
   {value: 'stats', label: 'Stats', Content: StatsTab},
   {value: 'announcements', label: 'Announcements', Content: AnnouncementsTab},

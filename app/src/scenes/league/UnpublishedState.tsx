@@ -19,16 +19,14 @@ const NEXT_STEPS = {
   },
 } as const;
 
-/** The empty state of a league without games, with the admin's next step. */
-export function UnpublishedState({
-  league,
-  icon,
-  title,
-}: {
+interface UnpublishedStateProps {
   league: League;
   icon: IconSource;
   title: string;
-}) {
+}
+
+/** The empty state of a league without games, with the admin's next step. */
+export function UnpublishedState({league, icon, title}: UnpublishedStateProps) {
   const navigation = useNavigation();
   const {isAdmin} = useCurrentUser();
   const {route, label, message} = NEXT_STEPS[league.type];

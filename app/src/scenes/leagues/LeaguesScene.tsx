@@ -25,7 +25,7 @@ function NoLeaguesState() {
       title="No leagues yet"
       message={
         isAdmin
-          ? 'Create your school’s first league in the admin console.'
+          ? "Create your school's first league in the admin console."
           : 'Check back when your school opens registration.'
       }
       action={

@@ -2,11 +2,10 @@ import magnify from '@iconify-icons/mdi/magnify';
 import messageTextOutline from '@iconify-icons/mdi/message-text-outline';
 import type {Channel} from '@pinnie/contract/chat';
 import {normalizeName} from '@pinnie/contract/names';
-import {useNavigation} from '@react-navigation/native';
 import {orderBy} from 'es-toolkit/array/orderBy';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
+import {BrowseLeaguesButton} from '../../components/BrowseLeaguesButton';
 import {Input} from '../../components/forms/Input';
 import {GroupHeading} from '../../components/GroupHeading';
 import {ListBody} from '../../components/screen/Body';
@@ -74,7 +73,6 @@ function ChannelList({channels}: {channels: Channel[]}) {
 }
 
 export default function MessagesScene() {
-  const navigation = useNavigation();
   return (
     <Screen kind="tab" title="Messages">
       <QueryView query={useListChannelsQuery()}>
@@ -86,12 +84,7 @@ export default function MessagesScene() {
               icon={messageTextOutline}
               title="No chats yet"
               message="Join a team to chat with your teammates and reach the league's admins."
-              action={
-                <Button
-                  label="Browse leagues"
-                  onPress={() => navigation.navigate('Tabs', {screen: 'Leagues'})}
-                />
-              }
+              action={<BrowseLeaguesButton />}
             />
           )
         }

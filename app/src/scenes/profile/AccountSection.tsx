@@ -3,9 +3,10 @@ import logout from '@iconify-icons/mdi/logout';
 import trashCanOutline from '@iconify-icons/mdi/trash-can-outline';
 import {ActivityIndicator} from 'react-native';
 import {ListCard} from '../../components/Card';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
 import {useSave} from '../../components/forms/useSave';
 import {ListRow} from '../../components/ListRow';
-import {useConfirm, type Question} from '../../components/overlays/ConfirmProvider';
+import type {Question} from '../../components/overlays/ConfirmProvider';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {Section} from '../../components/Section';
 import {deleteAccount, signOut} from '../../managers/session';
@@ -24,20 +25,13 @@ const DELETION_QUESTION: Question = {
 export function AccountSection() {
   const palette = usePalette();
   const dispatch = useStoreDispatch();
-  const confirm = useConfirm();
   const [runSignOut, isSigningOut] = useSave(() => dispatch(signOut()));
-  const [runDeletion, isDeleting] = useSave(async () => {
+  const [confirmDeletion, isDeleting] = useConfirmedSave(DELETION_QUESTION, async () => {
     await dispatch(deleteAccount());
-    showSuccessToast('Your account has been deleted.');
+    showSuccessToast('Deleted your account.');
   });
   const isBusy = isSigningOut || isDeleting;
   const spinner = <ActivityIndicator aria-label="Working" color={palette.muted} />;
-
-  async function confirmDeletion() {
-    if (await confirm(DELETION_QUESTION)) {
-      await runDeletion();
-    }
-  }
 
   return (
     <Section title="Account" icon={accountCogOutline}>

@@ -53,7 +53,7 @@ export function RegisterTeamForm({league, ownTeams}: {league: League; ownTeams: 
         resetForm({values: {...NEW_TEAM_VALUES, teamId}, isSubmitting: true});
       }
       await registerTeam({leagueId, teamId}).unwrap();
-      showSuccessToast('Registration sent');
+      showSuccessToast('Sent the registration.');
       navigation.dispatch(StackActions.popTo('League', {leagueId, tab: 'teams'}));
     },
   });

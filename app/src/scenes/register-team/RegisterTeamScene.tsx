@@ -1,28 +1,23 @@
-import type {League} from '@pinnie/contract/leagues';
-import {formatCount} from '@pinnie/contract/wording';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {QueryView} from '../../components/screen/QueryView';
 import {Screen} from '../../components/screen/Screen';
+import {describeRosterLimits} from '../../components/teams/entryText';
 import {useGetLeagueQuery} from '../../repositories/leagues';
 import {useListOwnTeamsQuery} from '../../repositories/teams';
 import {joinCaption} from '../../utils/text';
 import {RegisterTeamForm} from './RegisterTeamForm';
-
-function describeLeague({name, rosterMin, rosterMax}: League): string {
-  const maximum = formatCount(rosterMax, 'player');
-  return joinCaption(name, rosterMin === rosterMax ? maximum : `${rosterMin} to ${maximum}`);
-}
 
 export default function RegisterTeamScene({
   route: {params},
 }: StaticScreenProps<{leagueId: string}>) {
   const leagueQuery = useGetLeagueQuery(params.leagueId);
   const teamsQuery = useListOwnTeamsQuery();
+  const {data} = leagueQuery;
   return (
     <Screen
       kind="form"
       title="Register team"
-      subtitle={leagueQuery.data && describeLeague(leagueQuery.data)}>
+      subtitle={data && joinCaption(data.name, describeRosterLimits(data))}>
       <QueryView query={leagueQuery}>
         {league => (
           <QueryView query={teamsQuery} waitsForRefresh>

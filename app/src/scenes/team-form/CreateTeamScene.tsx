@@ -20,7 +20,7 @@ export default function CreateTeamScene() {
   return (
     <Screen kind="form" title="New team" subtitle="You'll be its captain">
       <Form form={form} submitLabel="Create team">
-        <TeamFields />
+        <TeamFields autoFocus />
       </Form>
     </Screen>
   );

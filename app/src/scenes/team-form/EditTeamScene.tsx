@@ -16,7 +16,7 @@ function EditTeamForm({team: {id, name, openToRequests}}: {team: Team}) {
     initialValues: {name, openToRequests},
     async onSubmit(request) {
       await updateTeam({...request, teamId: id}).unwrap();
-      showSuccessToast('Team saved');
+      showSuccessToast('Saved the team.');
       navigation.goBack();
     },
   });

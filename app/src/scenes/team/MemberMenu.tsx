@@ -5,8 +5,8 @@ import tshirtCrewOutline from '@iconify-icons/mdi/tshirt-crew-outline';
 import type {Team, TeamMember, TeamRole} from '@pinnie/contract/teams';
 import {useNavigation} from '@react-navigation/native';
 import {compact} from 'es-toolkit/array/compact';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
 import {useSave} from '../../components/forms/useSave';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
 import {MenuButton} from '../../components/overlays/MenuButton';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {useTeamRole} from '../../components/teams/useTeamRole';
@@ -14,7 +14,6 @@ import {useRemoveMemberMutation, useUpdateMemberMutation} from '../../repositori
 
 export function MemberMenu({team, member}: {team: Team; member: TeamMember}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const {userId: currentUserId, canManage} = useTeamRole(team);
   const [updateMember] = useUpdateMemberMutation();
   const [removeMember] = useRemoveMemberMutation();
@@ -24,25 +23,21 @@ export function MemberMenu({team, member}: {team: Team; member: TeamMember}) {
 
   const [saveRole] = useSave(async (role: TeamRole) => {
     await updateMember({teamId, userId, role}).unwrap();
-    showSuccessToast(`${displayName} is now a ${role}`);
+    showSuccessToast(`${displayName} is now a ${role}.`);
   });
 
-  const [saveRemoval] = useSave(async () => {
-    await removeMember({teamId, userId}).unwrap();
-    showSuccessToast(`${displayName} removed`);
-  });
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
+  const [confirmRemoval] = useConfirmedSave(
+    {
       title: `Remove ${displayName}?`,
-      message: `They lose their spot on ${team.name} and its chat. Their stats stay.`,
+      message: `They lose their spot on ${team.name} and its chat, and the team's link changes. Their stats stay.`,
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveRemoval();
-    }
-  }
+    },
+    async () => {
+      await removeMember({teamId, userId}).unwrap();
+      showSuccessToast(`Removed ${displayName}.`);
+    },
+  );
 
   const actions = compact([
     (canManage || isCurrentUser) && {

@@ -6,8 +6,9 @@ import {
 } from '@pinnie/contract/leagueEntries';
 import type {LeagueEntryDetails, Team} from '@pinnie/contract/teams';
 import {formatCount} from '@pinnie/contract/wording';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {Badge} from '../../components/Badge';
+import {BrowseLeaguesButton} from '../../components/BrowseLeaguesButton';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Flex';
@@ -50,7 +51,7 @@ function NextStepButton({entry}: {entry: LeagueEntryDetails}) {
   const [registerTeam] = useRegisterTeamMutation();
   const [submitRegistration, isSaving] = useSave(async () => {
     await registerTeam({leagueId, teamId}).unwrap();
-    showSuccessToast('Registration sent');
+    showSuccessToast('Sent the registration.');
   });
   if (entry.memberCount < entry.rosterMin) {
     return (
@@ -78,7 +79,6 @@ function NextStepButton({entry}: {entry: LeagueEntryDetails}) {
 
 /** Shows members each league that the team is forming for, pending in or rejected from. */
 export function RegistrationCards({team}: {team: Team}) {
-  const navigation = useNavigation();
   const {isMember, isCaptain} = useTeamRole(team);
   const entries = isMember ? team.entries.filter(isUnresolvedEntry) : [];
 
@@ -86,12 +86,7 @@ export function RegistrationCards({team}: {team: Team}) {
     return (
       <Card>
         <Text color="muted">Register for a league or a tournament to get games.</Text>
-        <Button
-          label="Browse leagues"
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Leagues'}))}
-        />
+        <BrowseLeaguesButton variant="secondary" size="small" />
       </Card>
     );
   }

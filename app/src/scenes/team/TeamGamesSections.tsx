@@ -11,6 +11,7 @@ import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/screen/QueryView';
 import {Section} from '../../components/Section';
 import {useListTeamGamesQuery} from '../../repositories/teams';
+import {listLatestResults} from '../../utils/listLatestResults';
 
 const INITIAL_GAME_COUNT = 5;
 const PAGE_SIZE = 20;
@@ -58,7 +59,7 @@ export function TeamGamesSections({teamId, leagueId}: {teamId: string; leagueId:
             <GamesSection
               title="Results"
               icon={scoreboardOutline}
-              games={games.filter(hasResult).reverse()}
+              games={listLatestResults(games)}
             />
           </>
         )

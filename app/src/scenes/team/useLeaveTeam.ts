@@ -1,7 +1,6 @@
 import type {Team} from '@pinnie/contract/teams';
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {useSave} from '../../components/forms/useSave';
-import {useConfirm} from '../../components/overlays/ConfirmProvider';
+import {useNavigation} from '@react-navigation/native';
+import {useConfirmedSave} from '../../components/forms/useConfirmedSave';
 import {showSuccessToast} from '../../components/overlays/toasts';
 import {useCurrentUser} from '../../repositories/currentUser';
 import {useRemoveMemberMutation} from '../../repositories/teams';
@@ -21,26 +20,20 @@ function describeConsequences({members}: Team, userId: string): string {
 /** Returns a function that asks for confirmation and then removes the current user from `team`. */
 export function useLeaveTeam(team: Team) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const userId = useCurrentUser().id;
   const [removeMember] = useRemoveMemberMutation();
-  const [leaveTeam] = useSave(async () => {
-    await removeMember({teamId: team.id, userId}).unwrap();
-    showSuccessToast(`You left ${team.name}`);
-    navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Teams'}));
-  });
-
-  return async function confirmLeave() {
-    const message = describeConsequences(team, userId);
-    if (
-      await confirm({
-        title: `Leave ${team.name}?`,
-        message,
-        confirmLabel: 'Leave',
-        isDestructive: true,
-      })
-    ) {
-      await leaveTeam();
-    }
-  };
+  const [confirmLeave] = useConfirmedSave(
+    {
+      title: `Leave ${team.name}?`,
+      message: describeConsequences(team, userId),
+      confirmLabel: 'Leave',
+      isDestructive: true,
+    },
+    async () => {
+      await removeMember({teamId: team.id, userId}).unwrap();
+      showSuccessToast(`You left ${team.name}.`);
+      navigation.navigate('Tabs', {screen: 'Teams'}, {pop: true});
+    },
+  );
+  return confirmLeave;
 }

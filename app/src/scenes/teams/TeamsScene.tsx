@@ -1,6 +1,7 @@
 import accountGroupOutline from '@iconify-icons/mdi/account-group-outline';
 import plus from '@iconify-icons/mdi/plus';
 import {useNavigation} from '@react-navigation/native';
+import {BrowseLeaguesButton} from '../../components/BrowseLeaguesButton';
 import {Button} from '../../components/Button';
 import {ScrollBody} from '../../components/screen/Body';
 import {EmptyState} from '../../components/screen/EmptyState';
@@ -44,12 +45,7 @@ export default function TeamsScene() {
                 icon={accountGroupOutline}
                 title="You're not on a team yet"
                 message="Pick a league to find a team, start your own or post as a free agent."
-                action={
-                  <Button
-                    label="Browse leagues"
-                    onPress={() => navigation.navigate('Tabs', {screen: 'Leagues'})}
-                  />
-                }
+                action={<BrowseLeaguesButton />}
               />
             )}
           </ScrollBody>

@@ -3,7 +3,8 @@ import swordCross from '@iconify-icons/mdi/sword-cross';
 import {hasResult, listTeamIds} from '@pinnie/contract/outcomes';
 import type {Standing, Tiebreak} from '@pinnie/contract/standings';
 import {formatCount} from '@pinnie/contract/wording';
-import type {StaticScreenProps} from '@react-navigation/native';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Crest} from '../../components/Crest';
 import {GameCard} from '../../components/games/GameCard';
@@ -43,6 +44,7 @@ function HeadToHeadGames({leagueId, tiedTeams}: {leagueId: string; tiedTeams: St
 export default function TiebreakScene({
   route: {params},
 }: StaticScreenProps<{leagueId: string; teamId: string}>) {
+  const navigation = useNavigation();
   const query = useGetStandingsQuery(params.leagueId);
   const team = query.data?.find(standing => standing.teamId === params.teamId);
   const tiedTeams =
@@ -84,7 +86,19 @@ export default function TiebreakScene({
             <EmptyState
               icon={scaleBalance}
               title="This tie has changed"
-              message="A newer result moved these teams. Go back for the current table."
+              message="A newer result moved these teams."
+              action={
+                <Button
+                  label="See standings"
+                  onPress={() =>
+                    navigation.navigate(
+                      'League',
+                      {leagueId: params.leagueId, tab: 'standings'},
+                      {pop: true},
+                    )
+                  }
+                />
+              }
             />
           )
         }

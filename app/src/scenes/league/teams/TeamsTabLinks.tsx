@@ -1,4 +1,5 @@
 import accountSearchOutline from '@iconify-icons/mdi/account-search-outline';
+import calendarOutline from '@iconify-icons/mdi/calendar-outline';
 import clipboardCheckOutline from '@iconify-icons/mdi/clipboard-check-outline';
 import handWaveOutline from '@iconify-icons/mdi/hand-wave-outline';
 import {isJoinableEntry} from '@pinnie/contract/leagueEntries';
@@ -8,11 +9,14 @@ import {formatCount} from '@pinnie/contract/wording';
 import {useNavigation} from '@react-navigation/native';
 import {ListCard} from '../../../components/Card';
 import {Column} from '../../../components/Flex';
+import {describeRegistrationWindow} from '../../../components/leagues/leagueText';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
+import {describeRosterLimits} from '../../../components/teams/entryText';
 import {useOwnEntries} from '../../../components/teams/useOwnEntries';
 import {useCurrentUser} from '../../../repositories/currentUser';
 import {useListFreeAgentPostsQuery} from '../../../repositories/freeAgents';
+import {joinCaption} from '../../../utils/text';
 
 export function TeamsTabLinks({league, entries}: {league: League; entries: LeagueEntry[]}) {
   const navigation = useNavigation();
@@ -27,6 +31,16 @@ export function TeamsTabLinks({league, entries}: {league: League; entries: Leagu
         <Notice message="Registration is closed, but you can still join a team or post as a free agent." />
       )}
       <ListCard>
+        {league.status === 'registration' && (
+          <ListRow
+            icon={calendarOutline}
+            title={describeRegistrationWindow(league)}
+            caption={joinCaption(
+              `${league.teamCount} of ${league.maxTeams} teams`,
+              `${describeRosterLimits(league)} each`,
+            )}
+          />
+        )}
         {isAdmin && (
           <ListRow
             icon={clipboardCheckOutline}
