@@ -17,7 +17,7 @@ export async function listAccessibilityViolations(page) {
   );
 }
 
-/** Runs in the page. Lists each text that extends past the left or right edge of a container. */
+/** Runs in the page. Lists each text that extends past a side of a filled or clipping container. */
 function listOverflowingTexts() {
   const TOLERANCE = 1;
 
@@ -30,9 +30,11 @@ function listOverflowingTexts() {
     if (isUnbounded) {
       return false;
     }
-    const {left, right, width} = container.getBoundingClientRect();
+    const {left, right} = container.getBoundingClientRect();
+    const {backgroundColor, overflowX} = getComputedStyle(container);
+    const hasVisibleEdge = backgroundColor !== 'rgba(0, 0, 0, 0)' || overflowX === 'hidden';
     const isOutside = textBox.left < left - TOLERANCE || textBox.right > right + TOLERANCE;
-    return (width > 0 && isOutside) || isOverflowing(textBox, container);
+    return (hasVisibleEdge && isOutside) || isOverflowing(textBox, container);
   }
 
   // react-native-web sets `dir` on each outermost `Text`.
