@@ -1,12 +1,4 @@
-import {LIMITS} from './limits';
 import type {SportIcon} from './sports';
-
-export const CHAT_LIMITS = {
-  messageLength: LIMITS.messageLength,
-  defaultPageSize: LIMITS.defaultMessagesPerPage,
-  maxPageSize: LIMITS.messagesPerPage,
-  unreadCount: LIMITS.unreadCount,
-} as const;
 
 export interface ChatMessage {
   /** The message's sequence number in its channel, from "1". Never reused. */

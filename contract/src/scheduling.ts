@@ -12,12 +12,6 @@ import type {Game} from './games';
 import {LIMITS} from './limits';
 import type {Matchup} from './outcomes';
 
-export const SCHEDULE_LIMITS = {
-  days: LIMITS.daysPerPlan,
-  startTimes: LIMITS.startTimesPerPlan,
-  venues: LIMITS.venuesPerPlan,
-} as const;
-
 export interface Slot {
   startsAt: string;
   venue: string;

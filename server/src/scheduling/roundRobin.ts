@@ -8,6 +8,7 @@ import {publishScheduleChange} from '../games/gameEvents';
 import {draftPostedNotification} from '../games/gameNotifications';
 import {RuleError} from '../http/errors';
 import type {Viewer} from '../http/viewer';
+import {assertGamesFit} from '../leagues/gameEditRules';
 import {setLeagueStatus} from '../leagues/leagueStatus';
 import {queueNotifications} from '../notifications/queueNotifications';
 import {lockLeague, requireLeague, runWithSchoolLock, type Scope} from '../schools/scope';
@@ -68,6 +69,9 @@ async function planRoundRobin(
   request: RoundRobinRequest,
 ): Promise<SchedulePlan> {
   assertLeagueAcceptsGames(league);
+  // Publishing applies `gameMinutes` to the stored games too, which must not overlap as a result.
+  const {gameMinutes = league.gameMinutes} = request;
+  await assertGamesFit(db, {before: league, after: {...league, gameMinutes}});
   const games = await listMissingGames(db, league.id, request);
   const context = await loadPlanContext(db, scope, league, request);
   return buildSchedulePlan(

@@ -201,3 +201,10 @@ test.each([
     await expect(publishPlan()).rejects.toThrow(expected);
   },
 );
+
+test('a longer game length that would overlap the stored games is refused', async () => {
+  const {publishPlan} = await createSeason();
+  await publishPlan({roundCount: 1, times: ['19:00', '20:00'], venues: ['Gym']});
+
+  await expect(publishPlan({gameMinutes: 90})).rejects.toThrow('would overlap at Gym');
+});
