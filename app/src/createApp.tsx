@@ -1,7 +1,7 @@
-import {useFonts} from 'expo-font';
+import {loadAsync as loadFonts} from 'expo-font';
 import {hide as hideSplashScreen, preventAutoHideAsync} from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
-import {useEffect, type ComponentType} from 'react';
+import {useEffect, useState, type ComponentType} from 'react';
 import {View} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -26,10 +26,13 @@ interface AppOptions {
   SignInExtras?: ComponentType;
 }
 
-function AppContent() {
+function AppContent({fontsSettled}: {fontsSettled: Promise<unknown>}) {
   const palette = usePalette();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isReady = areFontsLoaded || fontError !== null;
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    fontsSettled.then(() => setIsReady(true));
+  }, [fontsSettled]);
 
   useEffect(() => {
     if (isReady) {
@@ -48,6 +51,8 @@ function AppContent() {
 /** Returns the root component. Each entry point calls it once, with its own adapters. */
 export function createApp({apiUrl, webAppUrl = apiUrl, createPushGateway, ...extras}: AppOptions) {
   preventAutoHideAsync();
+  // The fonts and the session load in parallel. A font that fails falls back to the system's.
+  const fontsSettled = loadFonts(FONT_ASSETS).catch(console.warn);
   const socket = createSocketClient(apiUrl);
   const services: Services = {
     apiUrl,
@@ -67,7 +72,7 @@ export function createApp({apiUrl, webAppUrl = apiUrl, createPushGateway, ...ext
           <SignInExtrasContext value={extras}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ThemeProvider>
-                <AppContent />
+                <AppContent fontsSettled={fontsSettled} />
               </ThemeProvider>
             </SafeAreaProvider>
           </SignInExtrasContext>
