@@ -71,6 +71,6 @@ test('an admin withdraws an emptied team and confirms its forfeits', async () =>
   await getButton(page, 'Withdraw').click();
   await getButton(page, 'Withdraw and forfeit').click();
 
-  await expect(getText(page, 'Ants withdrawn')).toBeVisible();
+  await expect(getText(page, 'Withdrew Ants.')).toBeVisible();
   expect(await league.listGames()).toMatchObject([{forfeitTeamId: league.teams.Ants.id}]);
 });

@@ -23,6 +23,18 @@ test('a round robin is previewed by day, then published', async ({campus, openAp
   expect(await league.listGames()).toHaveLength(6);
 });
 
+test('a second tap on Preview schedule does not publish', async ({campus, openApp}) => {
+  const {league, page} = await openGenerator({campus, openApp});
+  await getButton(page, 'Preview schedule').click();
+  await expect(getButton(page, 'Publish 6 games')).toBeVisible();
+
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Preview schedule')).toBeVisible();
+  expect(await league.listGames()).toEqual([]);
+});
+
 test('a plan that does not fit says what to add, and can be changed', async ({campus, openApp}) => {
   const {page} = await openGenerator({campus, openApp});
   await fillField(page, 'Last day (optional)', '2030-03-12');

@@ -1,11 +1,9 @@
 import trophyOutline from '@iconify-icons/mdi/trophy-outline';
-import {useNavigation} from '@react-navigation/native';
 import {useCurrentUser} from '../../repositories/currentUser';
-import {Button} from '../Button';
+import {BrowseLeaguesButton} from '../BrowseLeaguesButton';
 import {EmptyState} from '../screen/EmptyState';
 
 export function NoGamesState() {
-  const navigation = useNavigation();
   const {teamIds} = useCurrentUser();
   return (
     <EmptyState
@@ -16,12 +14,7 @@ export function NoGamesState() {
           ? 'Already registered? Your games appear once the schedule is posted.'
           : 'Start a team, ask to join one, or post as a free agent.'
       }
-      action={
-        <Button
-          label="Browse leagues"
-          onPress={() => navigation.navigate('Tabs', {screen: 'Leagues'}, {pop: true})}
-        />
-      }
+      action={<BrowseLeaguesButton />}
     />
   );
 }

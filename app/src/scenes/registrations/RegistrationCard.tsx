@@ -57,12 +57,13 @@ export function RegistrationCard({entry, league}: {entry: RegisteredEntry; leagu
       icon: pencilOutline,
       onPress: () => navigation.navigate('EditTeam', {teamId}),
     },
-    isEditable && {
-      label: 'Withdraw team',
-      icon: flagOutline,
-      isDestructive: true,
-      onPress: withdrawTeam,
-    },
+    isEditable &&
+      status !== 'rejected' && {
+        label: 'Withdraw team',
+        icon: flagOutline,
+        isDestructive: true,
+        onPress: withdrawTeam,
+      },
   ]);
 
   return (
