@@ -47,8 +47,8 @@ const ANNOUNCEMENTS: DemoAnnouncement[] = [
   {
     leagueKey: 'soccer',
     ageHours: 3,
-    title: `Playoffs start ${formatDay(14)}`,
-    body: 'The top six qualify. Bring your student ID.\n\nTeams that are level on points are separated by head-to-head results, then by score difference. The bracket goes up the morning after the last game.',
+    title: `Keep ${formatDay(14)} free for the playoffs`,
+    body: 'Six of the eight teams go through, and the first two skip the opening round.\n\nTeams that are level on points are separated by head-to-head results, then by score difference. The bracket goes up the morning after the last game.',
   },
 ];
 

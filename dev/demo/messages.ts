@@ -21,10 +21,10 @@ export const SOCCER_TEAM_MESSAGES: DemoMessage[] = [
   [getTimestamp(-2, '13:40'), 5, "Midterm until 4:30, I'll come straight after"],
   [getTimestamp(-1, '18:02'), 4, "Someone left a blue water bottle. I've got it."],
   [getTimestamp(-1, '18:20'), 6, 'Mine, thank you!'],
-  [getPregameTimestamp(190), 1, 'North Field 1 tonight, right?'],
-  [getPregameTimestamp(188), 0, 'Yes, 7:00. I have the ball and the pinnies.'],
-  [getPregameTimestamp(47), 2, "Lab runs late, I'll be there by ten past"],
-  [getPregameTimestamp(21), 3, 'Win this and we go top of the table. Pizza at the union after?'],
+  [getPregameTimestamp(190), 1, 'What time are we warming up today?'],
+  [getPregameTimestamp(188), 0, '6:40 behind the north goal. Wear something light.'],
+  [getPregameTimestamp(47), 2, 'I have three free seats from West Campus'],
+  [getPregameTimestamp(21), 3, 'Save me one! Beat the Owls and first place is ours.'],
 ];
 
 export const STAFF_TEAM_MESSAGES: DemoMessage[] = [
