@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Row} from '../Flex';
 import {ListRow} from '../ListRow';
 
-const MIN_CONTENT_WIDTH = 164;
+const MIN_CONTENT_WIDTH = 148;
 
 /** A `ListRow` whose `actions` wrap onto a second line when the title would be too narrow. */
 export function ActionRow({actions, ...rowProps}: ComponentProps<typeof ListRow>) {

@@ -10,7 +10,7 @@ import {joinCaption} from '../../utils/text';
 import {AnnouncementsSection} from './AnnouncementsSection';
 import {ConsoleCard} from './ConsoleCard';
 import {InboxButton} from './InboxButton';
-import {NoGamesCard} from './NoGamesCard';
+import {NoGamesSection} from './NoGamesSection';
 import {LatestResultsSection, UpcomingGamesSection} from './OwnGamesSections';
 import {ToScoreSection} from './ToScoreSection';
 
@@ -32,7 +32,7 @@ export default function HomeScene() {
             {teamIds.length > 0 && <PushPermissionPrompt />}
             <JoinRequestSection kind="receivedInvites" />
             <JoinRequestSection kind="receivedRequests" />
-            {games.length === 0 && (isAdmin ? <NoGamesCard /> : <NoGamesState />)}
+            {games.length === 0 && (isAdmin ? <NoGamesSection /> : <NoGamesState />)}
             <LatestResultsSection games={games} />
             <AnnouncementsSection />
           </ScrollBody>

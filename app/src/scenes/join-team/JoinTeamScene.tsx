@@ -5,7 +5,7 @@ import {StackActions, useNavigation, type StaticScreenProps} from '@react-naviga
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
 import {Crest} from '../../components/Crest';
-import {Column} from '../../components/Flex';
+import {Column, Row} from '../../components/Flex';
 import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/screen/Body';
 import {Footer} from '../../components/screen/Footer';
@@ -45,8 +45,10 @@ function TeamPreview({team}: {team: Team}) {
   const leagueNames = team.entries.filter(isActiveEntry).map(entry => entry.leagueName);
   return (
     <Card gap={16}>
-      <Column gap={8} align="center">
-        <Crest teamId={team.id} name={team.name} size={88} />
+      <Column gap={8}>
+        <Row justify="center">
+          <Crest teamId={team.id} name={team.name} size={88} />
+        </Row>
         <Text variant="title" align="center">
           {team.name}
         </Text>

@@ -4,6 +4,7 @@ import {startSignInSchema, type StartSignInRequest} from '@pinnie/contract/accou
 import {SSO_RETURN_PATH} from '@pinnie/contract/ssoReturn';
 import {createURL} from 'expo-linking';
 import {FormikProvider} from 'formik';
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button';
 import {SubmitButton} from '../../components/forms/SubmitButton';
 import {TextField} from '../../components/forms/TextField';
@@ -16,12 +17,16 @@ import type {SsoResponse} from './ssoResponse';
 import {useCompleteSignIn} from './useCompleteSignIn';
 import {useSsoBrowser} from './useSsoBrowser';
 
+// In a narrower window the icon would wrap the button's label.
+const MIN_WIDTH_FOR_ICON = 360;
+
 interface EmailStepProps {
   initialEmail: string;
   onCodeSent(email: string): void;
 }
 
 export function EmailStep({initialEmail, onCodeSent}: EmailStepProps) {
+  const showsIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const [startSignIn] = useStartSignInMutation();
   const [completeSignIn, isCompleting] = useSave(useCompleteSignIn());
   const form = useForm({
@@ -67,7 +72,7 @@ export function EmailStep({initialEmail, onCodeSent}: EmailStepProps) {
       {isCompleting ? (
         <Button label="Signing you in" isBusy />
       ) : (
-        <SubmitButton label="Continue with school account" icon={school} />
+        <SubmitButton label="Continue with school account" icon={showsIcon ? school : undefined} />
       )}
       <Text variant="caption" color="muted" align="center">
         We'll take you to your school's sign-in,{'\n'}or email you a code.

@@ -1,6 +1,6 @@
 import trophy from '@iconify-icons/mdi/trophy';
 import type {Game} from '@pinnie/contract/games';
-import {describeOutcome, getTeamName} from '@pinnie/contract/outcomes';
+import {getTeamName} from '@pinnie/contract/outcomes';
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -10,6 +10,14 @@ import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {READABLE_WIDTH, SCREEN_PADDING} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
+import {listGameSides} from '../../../utils/gameSides';
+
+function describeVictory(final: Game): string {
+  const [home, away] = listGameSides(final);
+  const [winner, loser] = home.hasLost ? [away, home] : [home, away];
+  const result = final.status === 'forfeit' ? 'by forfeit' : `${winner.score}–${loser.score}`;
+  return `Won ${result} against ${loser.name}`;
+}
 
 export function ChampionCard({final, teamId}: {final: Game; teamId: string}) {
   const styles = useStyles();
@@ -31,7 +39,7 @@ export function ChampionCard({final, teamId}: {final: Game; teamId: string}) {
               {name}
             </Text>
             <Text variant="caption" color="onScoreboardMuted">
-              {describeOutcome(final)}
+              {describeVictory(final)}
             </Text>
           </Column>
           <Icon source={trophy} size={40} color="accent" />

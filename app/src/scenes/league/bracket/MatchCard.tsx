@@ -14,8 +14,9 @@ import {formatShortDateTime} from '../../../utils/time';
 import {useNow} from '../../../utils/useNow';
 import {getMatchCenter, MATCH_SIZE} from './geometry';
 
-// A longer name is set smaller, on two lines.
-const MAX_SINGLE_LINE_NAME_LENGTH = 15;
+// A longer name is set smaller, on up to three lines.
+const MAX_FULL_SIZE_NAME_LENGTH = 18;
+const SEED_DIGIT_WIDTH = 7;
 
 interface MatchCardProps {
   game: Game;
@@ -36,7 +37,7 @@ export const MatchCard = memo(function MatchCard({
   const time = game.startsAt ? formatShortDateTime(game.startsAt) : 'Time to be set';
   const statusLabel = getStatusBadge(game, useNow())?.label;
   const status = statusLabel && statusLabel !== 'Moved' ? statusLabel : time;
-  const label = game.nextGameId ? game.bracketLabel : 'Title';
+  const seedWidth = String(seededTeamIds.length).length * SEED_DIGIT_WIDTH;
 
   return (
     <Touchable
@@ -52,6 +53,7 @@ export const MatchCard = memo(function MatchCard({
       {listGameSides(game).map(({side, teamId, name, score, hasLost}) => {
         const isMuted = hasLost || teamId === null;
         const color = isMuted ? 'muted' : 'text';
+        const isLongName = name.length > MAX_FULL_SIZE_NAME_LENGTH;
         return (
           <Row key={side} gap={5} grow>
             <Text
@@ -59,17 +61,17 @@ export const MatchCard = memo(function MatchCard({
               color="muted"
               align="center"
               allowFontScaling={false}
-              style={styles.seed}>
+              style={{minWidth: seedWidth}}>
               {teamId && seededTeamIds.indexOf(teamId) + 1}
             </Text>
             <Crest teamId={teamId} name={name} size={20} />
             <Text
               variant={isMuted ? 'caption' : 'captionStrong'}
               color={color}
-              numberOfLines={2}
+              numberOfLines={isLongName ? 3 : 2}
               allowFontScaling={false}
               grow
-              style={[styles.name, name.length > MAX_SINGLE_LINE_NAME_LENGTH && styles.longName]}>
+              style={isLongName ? styles.longName : styles.name}>
               {name}
             </Text>
             <Text variant="numeral" color={color} allowFontScaling={false}>
@@ -85,7 +87,7 @@ export const MatchCard = memo(function MatchCard({
           numberOfLines={1}
           allowFontScaling={false}
           grow>
-          {joinCaption(label, status)}
+          {joinCaption(game.nextGameId && game.bracketLabel, status)}
         </Text>
       </Row>
     </Touchable>
@@ -96,7 +98,7 @@ const useStyles = createThemedStyles(palette => ({
   card: {
     ...MATCH_SIZE,
     position: 'absolute',
-    paddingHorizontal: 6,
+    paddingHorizontal: 8,
     paddingTop: 3,
     borderWidth: 2,
     borderRadius: RADIUS.card,
@@ -105,8 +107,7 @@ const useStyles = createThemedStyles(palette => ({
     boxShadow: `0 1px 3px ${palette.shadow}`,
   },
   ownCard: {borderColor: palette.primary},
-  seed: {minWidth: 12},
   name: {lineHeight: 15},
-  longName: {fontSize: 11, lineHeight: 13},
+  longName: {fontSize: 11, lineHeight: 12},
   footer: {height: 24, marginTop: 2, borderTopWidth: 1, borderColor: palette.line},
 }));

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import {Text} from '../../../components/Text';
+import {usePalette} from '../../../styles/theme';
 import type {Camera} from './camera';
 import {getColumnX} from './geometry';
 
@@ -43,8 +44,9 @@ interface RoundHeadingsProps {
 
 /** Follows only the camera's horizontal movement, so the names stay in view. */
 export function RoundHeadings({roundNames, camera}: RoundHeadingsProps) {
+  const palette = usePalette();
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, {borderColor: palette.line}]}>
       {roundNames.map((name, index) => (
         <RoundHeading key={name} name={name} columnX={getColumnX(index + 1)} camera={camera} />
       ))}
@@ -53,6 +55,6 @@ export function RoundHeadings({roundNames, camera}: RoundHeadingsProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: {height: HEADINGS_HEIGHT, overflow: 'hidden'},
-  heading: {position: 'absolute', top: 12, paddingLeft: 4, transformOrigin: 'left'},
+  strip: {height: HEADINGS_HEIGHT, borderBottomWidth: 1, overflow: 'hidden'},
+  heading: {position: 'absolute', top: 10, paddingLeft: 4, transformOrigin: 'left'},
 });

@@ -34,7 +34,8 @@ export function panCamera(
   return {
     scale,
     x: clampOffset(x + delta.x, content.width * scale, viewport.width),
-    y: clampOffset(y + delta.y, content.height * scale, viewport.height),
+    // Short content stays at the top, next to the round names.
+    y: Math.min(0, clampOffset(y + delta.y, content.height * scale, viewport.height)),
   };
 }
 

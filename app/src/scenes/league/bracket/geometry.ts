@@ -10,9 +10,9 @@ export interface Size {
   height: number;
 }
 
-export const MATCH_SIZE: Size = {width: 184, height: 92};
+export const MATCH_SIZE: Size = {width: 184, height: 102};
 export const COLUMN_GAP = 24;
-const ROW_GAP = 20;
+const ROW_GAP = 14;
 const MARGIN = 12;
 
 type BracketPosition = Pick<Game, 'round' | 'bracketSlot'>;

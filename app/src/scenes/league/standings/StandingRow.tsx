@@ -122,7 +122,7 @@ const useStyles = createThemedStyles(palette => ({
   cells: {flexDirection: 'row', alignItems: 'center', minHeight: ROW_HEIGHT, paddingHorizontal: 6},
   rank: {minWidth: 20},
   movement: {width: 16},
-  name: {paddingLeft: 8, paddingVertical: 8},
+  name: {paddingLeft: 8, paddingRight: 4, paddingVertical: 10},
   form: {width: FORM_COLUMN_WIDTH, paddingLeft: 8},
   // The target overlaps the row's bottom padding, to reach 44 points without making the row tall.
   tiebreak: {
@@ -133,6 +133,6 @@ const useStyles = createThemedStyles(palette => ({
     marginTop: -14,
     paddingLeft: 46,
     paddingRight: 8,
-    paddingVertical: 6,
+    paddingVertical: 8,
   },
 }));

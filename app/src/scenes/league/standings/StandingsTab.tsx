@@ -42,11 +42,13 @@ export function StandingsTab({league}: {league: League}) {
     <QueryView query={query}>
       {standings =>
         standings.length === 0 ? (
-          <EmptyState
-            icon={formatListNumbered}
-            title="No standings yet"
-            message="Teams appear here once they are approved."
-          />
+          <ScrollBody>
+            <EmptyState
+              icon={formatListNumbered}
+              title="No standings yet"
+              message="Teams appear here once they are approved."
+            />
+          </ScrollBody>
         ) : (
           <ScrollBody>
             <Row style={styles.toolbar}>

@@ -71,11 +71,13 @@ export function StatsTab({league}: {league: League}) {
         stats.teams.length > 0 ? (
           <StatsContent leagueId={league.id} {...stats} />
         ) : (
-          <EmptyState
-            icon={chartBoxOutline}
-            title="No stats yet"
-            message="Leaders and team figures appear after the first final score."
-          />
+          <ScrollBody>
+            <EmptyState
+              icon={chartBoxOutline}
+              title="No stats yet"
+              message="Leaders and team figures appear after the first final score."
+            />
+          </ScrollBody>
         )
       }
     </QueryView>
