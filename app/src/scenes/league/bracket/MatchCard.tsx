@@ -107,7 +107,7 @@ const useStyles = createThemedStyles(palette => ({
     boxShadow: `0 1px 3px ${palette.shadow}`,
   },
   ownCard: {borderColor: palette.primary},
-  name: {lineHeight: 15},
-  longName: {fontSize: 11, lineHeight: 12},
+  name: {lineHeight: 18},
+  longName: {fontSize: 11, lineHeight: 12, paddingBottom: 1},
   footer: {height: 24, marginTop: 2, borderTopWidth: 1, borderColor: palette.line},
 }));
