@@ -74,7 +74,12 @@ test('a stale version is refused with who saved what', async () => {
   await colleague.post(`/games/${game.id}/score`, {homeScore: 2, awayScore: 1});
   expect(await requestScore(game, 5, 3)).toEqual({
     status: 409,
-    body: {message: 'Sam Lee already saved: Ants 2–1 Bees.', code: 'staleVersion', version: 2},
+    body: {
+      message: 'Sam Lee already saved: Ants 2–1 Bees.',
+      code: 'staleVersion',
+      version: 2,
+      teamIds: [game.homeTeamId, game.awayTeamId],
+    },
   });
 });
 
