@@ -24,12 +24,11 @@ test('missed messages arrive in order, once each', async ({campus, openApp}) => 
   await expect(getMessage(page, 'Message 3')).toBeVisible();
   await captainChat.sendMessage('Message 4');
 
-  // The inverted list renders the newest message first.
   await expect(getMessage(page, /^Message \d$/)).toHaveText([
-    'Message 4',
-    'Message 3',
-    'Message 2',
     'Message 1',
+    'Message 2',
+    'Message 3',
+    'Message 4',
   ]);
 });
 

@@ -1,5 +1,5 @@
 import {createImage, uploadPhoto} from '../../server/test/support/photos';
-import {listAccessibilityViolations} from '../support/accessibility';
+import {expectAccessibleScreen} from '../support/accessibility';
 import {expect, test} from '../support/fixtures';
 import {getButton, getInput, getTab, getText} from '../support/locators';
 import {openAppWithNetwork} from '../support/network';
@@ -151,5 +151,5 @@ test('Profile has no accessibility violations', async ({campus, openApp}) => {
   const page = await openApp(campus.admin, '/profile');
   await expect(getButton(page, 'Sign out')).toBeVisible();
 
-  expect(await listAccessibilityViolations(page)).toEqual([]);
+  await expectAccessibleScreen(page);
 });
