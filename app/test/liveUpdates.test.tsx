@@ -13,11 +13,27 @@ async function openGame(routes = {}) {
       socket.emitFrame({type: 'game', gameId: IDS.game, leagueId: IDS.league, teamIds: []}),
     );
   }
-  return {socket, moveGame, countRequests: () => server.listBodies('GET /games/:id').length};
+  return {
+    server,
+    socket,
+    moveGame,
+    countRequests: () => server.listBodies('GET /games/:id').length,
+  };
 }
 
 test('a slow request does not delay the update of another resource', async () => {
   const {moveGame} = await openGame({'GET /channels': respondAfter(14_000, () => [])});
+  await moveGame();
+
+  expect(await screen.findByText(/Fieldhouse/)).toBeOnTheScreen();
+});
+
+test('a frame that arrives during a request causes another request', async () => {
+  const {server, socket, moveGame} = await openGame();
+  server.routes['GET /games/:id'] = respondAfter(1000, () => buildGame());
+  await act(async () => socket.emitFrame({type: 'changed', resources: [{type: 'Game'}]}));
+  await advanceTime(100);
+
   await moveGame();
 
   expect(await screen.findByText(/Fieldhouse/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Bracket} from '@pinnie/contract/brackets';
 import {hasBegun} from '@pinnie/contract/outcomes';
-import {isEqual} from 'es-toolkit';
+import {difference, isEqual} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Database, DatabaseTransaction, Row} from '../db/database';
 import {publishScheduleChange} from '../games/gameEvents';
@@ -74,8 +74,18 @@ export function seedBracket(
       throw new RuleError("The bracket can't be seeded again, because a game has begun.");
     }
     await assertTeamsApproved(trx, leagueId, teamIds);
-    return isEqual(stored.seededTeamIds, teamIds)
-      ? stored
-      : publishBracket(trx, viewer, tournament, teamIds);
+    if (isEqual(stored.seededTeamIds, teamIds)) {
+      return stored;
+    }
+    await queueNotifications(trx, [
+      {
+        kind: 'moved',
+        text: 'Your game is cancelled: the bracket was drawn again without your team',
+        topic: tournament.name,
+        leagueId,
+        audience: {teamIds: difference(stored.seededTeamIds, teamIds)},
+      },
+    ]);
+    return publishBracket(trx, viewer, tournament, teamIds);
   });
 }

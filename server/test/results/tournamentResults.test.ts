@@ -56,6 +56,15 @@ test('the team that advances is told of its next game', async () => {
   expect(latest.text).toBe('New game in the final: Dogs vs Winner of SF2');
 });
 
+test('a team that a new seeding leaves out is told that its game is cancelled', async () => {
+  const {id, teams} = await createTournament(SEEDS);
+  await admin.post(`/leagues/${id}/bracket`, {teamIds: [teams.Ants.id, teams.Bees.id]});
+  expect(await teams.Dogs.captain.listNotifications('moved')).toMatchObject([
+    {text: expect.stringContaining('cancelled')},
+  ]);
+  expect(await teams.Ants.captain.listNotifications('moved')).toEqual([]);
+});
+
 test('a whole round saved at once advances every winner', async () => {
   const tournament = await createTournament(range(16).map(index => `Team ${index}`));
   const listRound = async round =>
