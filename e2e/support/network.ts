@@ -7,9 +7,15 @@ async function interceptNetwork(page) {
   let isConnected = true;
 
   await page.route('**/api/**', route => (isConnected ? route.fallback() : route.abort()));
-  await page.routeWebSocket(/\/api\/ws/, socket =>
-    isConnected ? sockets.push(socket, socket.connectToServer()) : socket.close(),
-  );
+  await page.routeWebSocket(/\/api\/ws/, socket => {
+    if (!isConnected) {
+      return socket.close();
+    }
+    const server = socket.connectToServer();
+    // Forwarding a frame to the closed server side would log a console error.
+    socket.onMessage(frame => sockets.includes(server) && server.send(frame));
+    return sockets.push(socket, server);
+  });
 
   return {
     async disconnect() {
