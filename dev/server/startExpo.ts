@@ -15,7 +15,6 @@ export function startExpo({lan}: {lan: boolean}): ChildProcess {
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         BROWSER: 'none',
-        EXPO_PUBLIC_FOLDER: '../app/public',
       },
       stdio: ['ignore', 'inherit', 'inherit'],
     },

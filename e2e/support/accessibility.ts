@@ -8,7 +8,7 @@ export const DISPLAYS = {
 };
 
 /** Lists the page's WCAG A and AA violations as "rule: element" strings. */
-export async function listAccessibilityViolations(page) {
+async function listAccessibilityViolations(page) {
   const {violations} = await new AxeBuilder({page})
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
