@@ -1,7 +1,7 @@
 import type {LeagueTasks} from '@pinnie/contract/leagues';
 import type {Database} from '../db/database';
-import {ROW_COUNT} from '../db/expressions';
 import {isLeagueVisible, type Scope} from '../schools/scope';
+import {selectRegistrationCount} from './selectRegistrationCount';
 
 function selectUnfinishedLeagues(db: Database, scope: Scope) {
   return db
@@ -33,17 +33,10 @@ function listEmptiedTeams(db: Database, scope: Scope) {
 export async function listLeagueTasks(db: Database, scope: Scope): Promise<LeagueTasks[]> {
   const emptiedTeams = await listEmptiedTeams(db, scope);
   const leagues = await selectUnfinishedLeagues(db, scope)
-    .select(eb => [
+    .select([
       'leagues.id as leagueId',
       'leagues.name as leagueName',
-      eb
-        .selectFrom('registrations')
-        .select(ROW_COUNT.as('count'))
-        .whereRef('registrations.leagueId', '=', 'leagues.id')
-        .where('registrations.status', '=', 'pending')
-        .$asScalar()
-        .$notNull()
-        .as('pendingTeamCount'),
+      selectRegistrationCount('pending').as('pendingTeamCount'),
     ])
     .orderBy('regCloses')
     .orderBy('leagues.name')

@@ -1,10 +1,10 @@
 import type {League} from '@pinnie/contract/leagues';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../db/database';
-import {ROW_COUNT} from '../db/expressions';
 import {NotFoundError} from '../http/errors';
 import {isLeagueVisible, requireLeague, type Scope} from '../schools/scope';
 import {addRegistrationWindows} from './registrationWindow';
+import {selectRegistrationCount} from './selectRegistrationCount';
 
 function selectLeagues(db: Database, scope: Scope) {
   return db
@@ -17,14 +17,7 @@ function selectLeagues(db: Database, scope: Scope) {
       'sports.icon as sportIcon',
       'statKeys',
       'schools.timeZone',
-      eb
-        .selectFrom('registrations')
-        .select(ROW_COUNT.as('count'))
-        .whereRef('leagueId', '=', 'leagues.id')
-        .where('registrations.status', '=', 'approved')
-        .$asScalar()
-        .$notNull()
-        .as('teamCount'),
+      selectRegistrationCount('approved').as('teamCount'),
       jsonArrayFrom(
         eb
           .selectFrom('divisions')
